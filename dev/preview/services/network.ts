@@ -1,0 +1,14 @@
+import type {NetworkState} from '../../../src/shared/services';
+
+export const browserNetwork: NetworkState = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    reportState();
+    window.addEventListener('online', reportState);
+    window.addEventListener('offline', reportState);
+    return () => {
+      window.removeEventListener('online', reportState);
+      window.removeEventListener('offline', reportState);
+    };
+  },
+};

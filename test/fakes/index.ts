@@ -1,0 +1,2 @@
+export {createPickedFile} from './pickedFile';
+export {createFakeServices, type FakeServices} from './services';
