@@ -1,0 +1,5 @@
+import type {content as english} from '../en/content';
+
+export const content: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type {cycleSettings as english} from '../en/cycleSettings';
+
+export const cycleSettings: typeof english = {
+  errors: {},
+};

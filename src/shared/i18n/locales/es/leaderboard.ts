@@ -1,0 +1,5 @@
+import type {leaderboard as english} from '../en/leaderboard';
+
+export const leaderboard: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type {quiz as english} from '../en/quiz';
+
+export const quiz: typeof english = {
+  errors: {},
+};

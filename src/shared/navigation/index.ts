@@ -1,0 +1,7 @@
+export type {
+  RootStackParamList,
+  StackScreenProps,
+  TabParamList,
+  TabScreenProps,
+} from './routes';
+export {useAppNavigation} from './useAppNavigation';

@@ -1,0 +1,16 @@
+import type {TextStyle} from 'react-native';
+
+export const typography = {
+  display: {fontSize: 40, lineHeight: 48, fontWeight: '700'},
+  title: {fontSize: 28, lineHeight: 34, fontWeight: '700'},
+  headline: {fontSize: 20, lineHeight: 26, fontWeight: '700'},
+  section: {fontSize: 18, lineHeight: 24, fontWeight: '700'},
+  body: {fontSize: 16, lineHeight: 22, fontWeight: '400'},
+  bodyStrong: {fontSize: 16, lineHeight: 22, fontWeight: '600'},
+  small: {fontSize: 14, lineHeight: 20, fontWeight: '400'},
+  smallStrong: {fontSize: 14, lineHeight: 20, fontWeight: '600'},
+  caption: {fontSize: 12, lineHeight: 16, fontWeight: '400'},
+  captionStrong: {fontSize: 12, lineHeight: 16, fontWeight: '600'},
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
