@@ -32,6 +32,22 @@ type Cycle struct {
 	WinnerMembershipID *uuid.UUID
 }
 
+// MemberStatus is a staff member's result against a cycle's requirement and goal.
+type MemberStatus string
+
+// The member statuses.
+const (
+	MemberMetGoal    MemberStatus = "met_goal"
+	MemberBelowGoal  MemberStatus = "below_goal"
+	MemberIncomplete MemberStatus = "incomplete"
+	// MemberResting is a member on a rest who has not met the goal anyway.
+	MemberResting MemberStatus = "resting"
+	// MemberNothingDue is a member without attempts in a cycle that has no due quiz.
+	MemberNothingDue MemberStatus = "nothing_due"
+	// MemberFormer is a member who was removed or left before the cycle closed.
+	MemberFormer MemberStatus = "former"
+)
+
 // Standing totals one member's counted attempts in one cycle.
 // MembershipID is nil after the member deleted their account.
 type Standing struct {
@@ -44,5 +60,5 @@ type Standing struct {
 	DurationMs     int
 	LastFinishedAt *time.Time
 	FinalRank      *int
-	FinalStatus    *string
+	FinalStatus    *MemberStatus
 }
