@@ -13,6 +13,9 @@ CREATE TABLE attempts (
     started_at    timestamptz NOT NULL,
     finished_at   timestamptz NOT NULL,
     received_at   timestamptz NOT NULL,
+    -- The member's rank around a counted attempt, kept so that a resend gets the same result.
+    rank_before   integer,
+    rank_after    integer,
     UNIQUE (membership_id, client_id)
 );
 CREATE UNIQUE INDEX attempts_counted_index ON attempts (cycle_id, membership_id, quiz_id) WHERE kind = 'counted';

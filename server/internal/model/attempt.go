@@ -31,6 +31,9 @@ type Attempt struct {
 	StartedAt    time.Time
 	FinishedAt   time.Time
 	ReceivedAt   time.Time
+	// RankBefore and RankAfter are nil unless the attempt is counted and the member was ranked.
+	RankBefore *int
+	RankAfter  *int
 }
 
 // AnswerRecord is one graded answer.
