@@ -1,2 +1,3 @@
 export {createPickedFile} from './pickedFile';
 export {createFakeServices, type FakeServices} from './services';
+export {FakeStorage} from './storage';

@@ -1,0 +1,3 @@
+<resources>
+    <string name="training_channel_name">Quizzes y novedades del equipo</string>
+</resources>

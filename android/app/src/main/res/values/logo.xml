@@ -1,0 +1,4 @@
+<resources>
+    <!-- The bitten disc with its check mark cut out, centred in a 72 x 72 viewport. -->
+    <string name="logo_path" translatable="false">M41 12.53A6.3 6.3 0 0 0 50 17.4A7.2 7.2 0 0 0 56 25.3A6.4 6.4 0 0 0 59.86 33.4A24 24 0 1 1 41 12.53ZM26.8 35.08L32.25 40.25L43.43 27.85A3.2 3.2 0 0 1 48.17 32.15L34.77 46.95A3.2 3.2 0 0 1 30.2 47.12L22.4 39.72A3.2 3.2 0 0 1 26.8 35.08Z</string>
+</resources>

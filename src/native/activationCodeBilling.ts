@@ -1,0 +1,31 @@
+import type {BillingFactory, SecureStorage} from '../shared/services';
+
+/**
+ * The production `Billing`. An activation code is a receipt that the operator
+ * issued with `truebite issue-receipt`; the keychain keeps the last one.
+ */
+export function createActivationCodeBillingFactory(
+  secureStorage: SecureStorage,
+): BillingFactory {
+  return ({teamId, requestActivationCode}) => {
+    const storageKey = `receipt.${teamId}`;
+
+    async function readStoredReceipt() {
+      const receipt = await secureStorage.getItem(storageKey);
+      return receipt === null ? null : {receipt};
+    }
+
+    return {
+      getEntitlement: readStoredReceipt,
+      restore: readStoredReceipt,
+      async purchase() {
+        const receipt = await requestActivationCode();
+        if (receipt === null) {
+          return null;
+        }
+        await secureStorage.setItem(storageKey, receipt);
+        return {receipt};
+      },
+    };
+  };
+}

@@ -1,0 +1,2 @@
+export {readApiUrl, readReleaseApiUrl} from './apiUrl';
+export {createNativeServices} from './createNativeServices';
