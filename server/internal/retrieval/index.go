@@ -9,28 +9,35 @@ import (
 	"gorm.io/gorm"
 
 	"truebite.app/server/internal/model"
+	"truebite.app/server/internal/textextract"
 )
 
 const insertBatchSize = 2000
 
-// IndexDocument rebuilds the keyword index of a document from its file name and
-// stored chunks. Call it in the transaction that changes either.
-func IndexDocument(tx *gorm.DB, documentID uuid.UUID) error {
-	var document model.Document
-	if err := tx.Take(&document, "id = ?", documentID).Error; err != nil {
-		return fmt.Errorf("load document %s: %w", documentID, err)
+// ReplaceChunks stores and indexes the chunks of document, deleting its earlier ones.
+// The caller sets the document's status and chunk count in the same transaction.
+func ReplaceChunks(tx *gorm.DB, document model.Document, extracted []textextract.Chunk) error {
+	chunks := make([]model.Chunk, len(extracted))
+	for index, chunk := range extracted {
+		chunks[index] = model.Chunk{TeamID: document.TeamID, DocumentID: document.ID, Index: index, Heading: chunk.Heading, Text: chunk.Text}
+		if chunk.Page > 0 {
+			chunks[index].Page = &chunk.Page
+		}
 	}
-	var chunks []model.Chunk
-	if err := tx.Find(&chunks, "document_id = ?", documentID).Error; err != nil {
-		return fmt.Errorf("load chunks of document %s: %w", documentID, err)
+	if err := replaceRows(tx, document.ID, chunks); err != nil {
+		return fmt.Errorf("replace chunks of document %s: %w", document.ID, err)
 	}
-	if err := tx.Delete(&model.Keyword{}, "document_id = ?", documentID).Error; err != nil {
-		return fmt.Errorf("delete keywords of document %s: %w", documentID, err)
-	}
-	if err := tx.CreateInBatches(buildKeywords(document, chunks), insertBatchSize).Error; err != nil {
-		return fmt.Errorf("insert keywords of document %s: %w", documentID, err)
+	if err := replaceRows(tx, document.ID, buildKeywords(document, chunks)); err != nil {
+		return fmt.Errorf("replace keywords of document %s: %w", document.ID, err)
 	}
 	return nil
+}
+
+func replaceRows[Row any](tx *gorm.DB, documentID uuid.UUID, rows []Row) error {
+	if err := tx.Delete(new(Row), "document_id = ?", documentID).Error; err != nil {
+		return err
+	}
+	return tx.CreateInBatches(rows, insertBatchSize).Error
 }
 
 func buildKeywords(document model.Document, chunks []model.Chunk) []model.Keyword {
