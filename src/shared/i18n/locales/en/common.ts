@@ -69,7 +69,7 @@ export const common = {
   },
   errors: {
     unknown: 'Something went wrong. Please try again.',
-    network: "Can't reach Truebite. Check your connection and try again.",
+    network_error: "Can't reach Truebite. Check your connection and try again.",
     timeout: 'That took too long. Please try again.',
     unauthorized: 'Your session has ended. Please sign in again.',
     forbidden: "You don't have access to this.",

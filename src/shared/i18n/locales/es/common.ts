@@ -71,7 +71,7 @@ export const common: typeof english = {
   },
   errors: {
     unknown: 'Algo salió mal. Inténtalo de nuevo.',
-    network:
+    network_error:
       'No se pudo conectar con Truebite. Revisa tu conexión e inténtalo de nuevo.',
     timeout: 'Tardó demasiado. Inténtalo de nuevo.',
     unauthorized: 'Tu sesión terminó. Inicia sesión de nuevo.',

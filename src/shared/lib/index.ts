@@ -1,0 +1,19 @@
+export {
+  formatDate,
+  formatFullDate,
+  formatRelativeTime,
+  formatTime,
+  formatTimeLeft,
+  formatWeekday,
+} from './dates';
+export {formatDuration, formatPercent, getFraction} from './numbers';
+export {
+  countCharacters,
+  formatList,
+  formatShortName,
+  getFirstName,
+  getInitials,
+  matchesSearch,
+} from './text';
+export {useIsOnline} from './useIsOnline';
+export {useRequiredContext} from './useRequiredContext';
