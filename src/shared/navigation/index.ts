@@ -1,3 +1,4 @@
+export {navigationRef} from './navigationRef';
 export type {
   RootStackParamList,
   StackScreenProps,

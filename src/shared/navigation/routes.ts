@@ -21,7 +21,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   SignIn: undefined;
   SignUp: undefined;
-  MagicLink: {email?: string; token?: string} | undefined;
+  MagicLink: {email?: string; code?: string} | undefined;
   ResetPassword: {email?: string} | undefined;
 
   TeamChoice: undefined;

@@ -1,0 +1,1 @@
+export {CopyQuizzesScreen} from './CopyQuizzesScreen';

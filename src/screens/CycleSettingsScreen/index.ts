@@ -1,0 +1,1 @@
+export {CycleSettingsScreen} from './CycleSettingsScreen';

@@ -1,0 +1,1 @@
+export {CycleStandingsScreen} from './CycleStandingsScreen';

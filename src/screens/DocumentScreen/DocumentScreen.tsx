@@ -1,0 +1,5 @@
+import {Screen, StackHeader} from '../../shared/ui';
+
+export function DocumentScreen() {
+  return <Screen header={<StackHeader />} />;
+}

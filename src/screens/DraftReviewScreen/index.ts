@@ -1,0 +1,1 @@
+export {DraftReviewScreen} from './DraftReviewScreen';

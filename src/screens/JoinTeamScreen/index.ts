@@ -1,0 +1,1 @@
+export {JoinTeamScreen} from './JoinTeamScreen';

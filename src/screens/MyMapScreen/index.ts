@@ -1,0 +1,1 @@
+export {MyMapScreen} from './MyMapScreen';

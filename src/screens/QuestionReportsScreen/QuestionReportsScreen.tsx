@@ -1,0 +1,5 @@
+import {Screen, StackHeader} from '../../shared/ui';
+
+export function QuestionReportsScreen() {
+  return <Screen header={<StackHeader />} />;
+}

@@ -1,0 +1,1 @@
+export {QuestionReportsScreen} from './QuestionReportsScreen';

@@ -1,0 +1,1 @@
+export {QuizEditorScreen} from './QuizEditorScreen';

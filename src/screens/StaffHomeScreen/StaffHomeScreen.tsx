@@ -1,0 +1,5 @@
+import {Screen, StackHeader} from '../../shared/ui';
+
+export function StaffHomeScreen() {
+  return <Screen header={<StackHeader />} />;
+}

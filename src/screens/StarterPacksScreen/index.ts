@@ -1,0 +1,1 @@
+export {StarterPacksScreen} from './StarterPacksScreen';

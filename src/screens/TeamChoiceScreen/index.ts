@@ -1,0 +1,1 @@
+export {TeamChoiceScreen} from './TeamChoiceScreen';

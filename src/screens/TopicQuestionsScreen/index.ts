@@ -1,0 +1,1 @@
+export {TopicQuestionsScreen} from './TopicQuestionsScreen';

@@ -1,0 +1,1 @@
+export {TopicsScreen} from './TopicsScreen';

@@ -1,0 +1,1 @@
+export {TrainingRecordScreen} from './TrainingRecordScreen';
