@@ -17,3 +17,4 @@ export {
 } from './text';
 export {useIsOnline} from './useIsOnline';
 export {useRequiredContext} from './useRequiredContext';
+export {useStoredValue} from './useStoredValue';

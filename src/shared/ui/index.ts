@@ -25,6 +25,8 @@ export {OfflineBanner} from './feedback/OfflineBanner';
 export {QueryView} from './feedback/QueryView';
 export {Skeleton} from './feedback/Skeleton';
 export {FieldFrame} from './form/FieldFrame';
+export {FormError} from './form/FormError';
+export {FormIntro} from './form/FormIntro';
 export {FormTextField} from './form/FormTextField';
 export {SearchField} from './form/SearchField';
 export {SelectField} from './form/SelectField';
