@@ -8,7 +8,7 @@ import (
 
 const (
 	// MaxChunkWords limits a chunk of prose. Only a single longer table row exceeds it.
-	MaxChunkWords = 160
+	MaxChunkWords = 230
 	// HeadingSeparator joins the levels of Chunk.Heading.
 	HeadingSeparator = " › "
 
@@ -20,17 +20,18 @@ const (
 
 var sentenceEndPattern = regexp.MustCompile(`[.!?]["”)]?$`)
 
-// Chunk is a passage from one section and one page of a document.
+// Chunk is a passage from one page of a document.
 type Chunk struct {
 	// Heading is the path of the headings above the passage, outermost first.
 	Heading string
 	// Page starts at 1. It is 0 when the file does not record pages.
 	Page int
-	// Text has one line for each paragraph, list item or table row.
+	// Text has one line for each subheading, paragraph, list item or table row.
 	Text string
 }
 
-// SplitChunks groups blocks into passages that never cross a heading or a page.
+// SplitChunks groups blocks into passages that never cross a page. A section is split only
+// if it exceeds MaxChunkWords, and short sections are merged.
 func SplitChunks(blocks []Block) []Chunk {
 	var chunks []Chunk
 	var headings []Block
@@ -59,7 +60,7 @@ func SplitChunks(blocks []Block) []Chunk {
 		}
 	}
 	endChunk()
-	return chunks
+	return mergeSections(chunks)
 }
 
 // opensSection reports whether block is a heading with content under it. Any other heading is kept as text.
