@@ -2,13 +2,17 @@ package retrieval
 
 import (
 	"slices"
+	"strings"
 
 	"truebite.app/server/internal/model"
 )
 
 const (
-	// synonymWeight is the score of a synonym match relative to an exact match.
-	synonymWeight = 0.7
+	// These weigh a two-way and a one-way thesaurus match against an exact match.
+	synonymWeight = 0.75
+	relatedWeight = 0.5
+	// minPartLength is the shortest part into which a compound is split.
+	minPartLength = 3
 	// maxTermCount bounds the work for a long question; later keywords are ignored.
 	maxTermCount = 32
 )
@@ -21,8 +25,10 @@ type variant struct {
 
 // term is one keyword of a question. A chunk scores once per term, by its best variant.
 type term struct {
-	word     string
-	variants []variant
+	word string
+	// variants starts with the word itself if it is a keyword.
+	variants    []variant
+	isCorrected bool
 }
 
 // parseQuery returns one term for each distinct keyword of words, and for each
@@ -47,7 +53,9 @@ func parseQuery(words []string) []term {
 		stems := stemPhrase(words, language)
 		for index, word := range words {
 			if isKeyword[index] {
-				addVariant(index, index+1, variant{stems[index : index+1], 1})
+				for _, form := range listWordForms(word) {
+					addVariant(index, index+1, variant{stemPhrase(form, language), 1})
+				}
 			}
 			// A compound may be one word in the manual: "side work" and "sidework".
 			if isKeyword[index] && index+1 < len(words) {
@@ -55,7 +63,7 @@ func parseQuery(words []string) []term {
 			}
 			for _, rule := range loadThesaurus().findRules(stems[index:]) {
 				for _, target := range rule.targets {
-					addVariant(index, index+len(rule.source), variant{target, synonymWeight})
+					addVariant(index, index+len(rule.source), variant{target, rule.weight})
 				}
 			}
 		}
@@ -63,10 +71,24 @@ func parseQuery(words []string) []term {
 	var terms []term
 	for index, word := range words {
 		if len(variants[index]) > 0 && !slices.ContainsFunc(terms, func(other term) bool { return other.word == word }) {
-			terms = append(terms, term{word, variants[index]})
+			terms = append(terms, term{word: word, variants: variants[index]})
 		}
 	}
 	return terms[:min(len(terms), maxTermCount)]
+}
+
+// listWordForms returns word, then the forms that stemming does not reach: the base of a
+// superlative ("coldest") and each split of a compound ("fulltime").
+func listWordForms(word string) [][]string {
+	forms := [][]string{{word}}
+	if base, isSuperlative := strings.CutSuffix(word, "est"); isSuperlative && len(base) >= minPartLength {
+		forms = append(forms, []string{base})
+	}
+	letters := []rune(word)
+	for index := minPartLength; index <= len(letters)-minPartLength; index++ {
+		forms = append(forms, []string{string(letters[:index]), string(letters[index:])})
+	}
+	return forms
 }
 
 // listStems returns the distinct stems of language that terms can match.

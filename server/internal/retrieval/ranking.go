@@ -5,20 +5,20 @@ import (
 	"cmp"
 	"math"
 	"slices"
-
-	"github.com/google/uuid"
 )
 
 const (
 	// saturation is BM25's k1: the lower it is, the less a repeated word adds.
-	saturation = 1.2
+	saturation = 3
 	// windowWordCount is about one sentence, list item or table row.
-	windowWordCount = 20
-	// documentWeight scales the score for terms that occur anywhere in a chunk's document.
-	documentWeight = 0.3
+	windowWordCount = 12
+	// titleFrequencyBonus is added to the frequency of a term in the file name or heading.
+	titleFrequencyBonus = 2
+	// correctionWeight discounts a corrected word, which may have been a real word that no manual uses.
+	correctionWeight = 0.7
 	// matchThreshold is the share of a question's term weight that a chunk must match.
 	// It is lenient, because the model and the citation check make the final decision.
-	matchThreshold = 0.1
+	matchThreshold = 0.08
 )
 
 // termMatch is the occurrence of one variant of a term in a chunk.
@@ -33,22 +33,15 @@ type scoredChunk struct {
 	score float64
 }
 
-// rankChunks returns the chunks above matchThreshold, best first. A score sums BM25,
-// the weight of the terms in the chunk's best window, and a share of its document's.
+// rankChunks returns the chunks above matchThreshold, best first. A score is BM25
+// plus the weight of the terms in the chunk's best window. Chunks are of similar length,
+// so BM25's length normalisation is omitted.
 func rankChunks(terms []term, index invertedIndex, chunkCount int) []scoredChunk {
 	matchesByChunk, totalWeight := matchTerms(terms, index, chunkCount)
-	matchesByDocument := map[uuid.UUID][]termMatch{}
-	for key, matches := range matchesByChunk {
-		matchesByDocument[key.documentID] = append(matchesByDocument[key.documentID], matches...)
-	}
-	documentScores := map[uuid.UUID]float64{}
-	for documentID, matches := range matchesByDocument {
-		documentScores[documentID] = documentWeight * sumBestPerTerm(matches, scorePresence)
-	}
 	var ranked []scoredChunk
 	for key, matches := range matchesByChunk {
 		if sumBestPerTerm(matches, scorePresence) >= matchThreshold*totalWeight {
-			score := sumBestPerTerm(matches, scoreFrequency) + scoreBestWindow(matches) + documentScores[key.documentID]
+			score := sumBestPerTerm(matches, scoreFrequency) + scoreBestWindow(matches)
 			ranked = append(ranked, scoredChunk{key, score})
 		}
 	}
@@ -65,10 +58,14 @@ func matchTerms(terms []term, index invertedIndex, chunkCount int) (map[chunkKey
 	for termIndex, term := range terms {
 		// A rare synonym must not outweigh the word that was asked.
 		termRarity := computeRarity(len(index.findPhrase(term.variants[0].phrase)), chunkCount)
-		totalWeight += termRarity
+		termWeight := 1.0
+		if term.isCorrected {
+			termWeight = correctionWeight
+		}
+		totalWeight += termWeight * termRarity
 		for _, variant := range term.variants {
 			occurrences := index.findPhrase(variant.phrase)
-			weight := variant.weight * min(termRarity, computeRarity(len(occurrences), chunkCount))
+			weight := termWeight * variant.weight * min(termRarity, computeRarity(len(occurrences), chunkCount))
 			for key, positions := range occurrences {
 				matchesByChunk[key] = append(matchesByChunk[key], termMatch{termIndex, weight, positions})
 			}
@@ -102,6 +99,9 @@ func scorePresence(match termMatch) float64 {
 
 func scoreFrequency(match termMatch) float64 {
 	frequency := float64(len(match.positions))
+	if slices.Min(match.positions) < 0 {
+		frequency += titleFrequencyBonus
+	}
 	return match.weight * frequency * (saturation + 1) / (frequency + saturation)
 }
 

@@ -52,6 +52,9 @@ func analyzeQuestion(db *gorm.DB, teamID uuid.UUID, question string) ([]term, in
 		return terms, index, err
 	}
 	terms = parseQuery(correctedWords)
+	for termIndex, term := range terms {
+		terms[termIndex].isCorrected = !slices.Contains(words, term.word)
+	}
 	index, err = loadIndex(db, teamID, terms)
 	return terms, index, err
 }

@@ -16,6 +16,7 @@ var synonymsFile string
 type synonymRule struct {
 	source  phrase
 	targets []phrase
+	weight  float64
 }
 
 type thesaurus struct {
@@ -32,12 +33,13 @@ var loadThesaurus = sync.OnceValue(func() thesaurus {
 			continue
 		}
 		sources, targets, isOneWay := strings.Cut(line, "=>")
+		weight := relatedWeight
 		if !isOneWay {
-			targets = sources
+			targets, weight = sources, synonymWeight
 		}
 		targetPhrases := parsePhrases(targets)
 		for _, source := range parsePhrases(sources) {
-			result.rules[source[0]] = append(result.rules[source[0]], synonymRule{source, targetPhrases})
+			result.rules[source[0]] = append(result.rules[source[0]], synonymRule{source, targetPhrases, weight})
 		}
 		result.words = append(result.words, SplitWords(line)...)
 	}

@@ -24,7 +24,8 @@ var stopWords = map[model.Language][]string{
 		ll m many may me might much must my need needs no not of off ok okay on or our out please re really s say says
 		shall she should so some somebody someone something still supposed t than that the their them then there these
 		they theyre this those to too up us ve very want wants was we were what whats when where which while who whos why
-		will with won would you your`),
+		will with won would you your actually already another anybody anymore arent else even ever everyone gotta hes
+		now other others shes shouldnt thats theres thing things wanna wasnt way wheres without wont yet youre`),
 	model.Spanish: strings.Fields(`a al algo alguien algun alguna antes cada como con cual cuales cuando cuanta cuantas
 		cuanto cuantos de debe debemos deben debo del desde despues donde e el ella en entre es esa ese eso esta estan
 		estar este esto estoy ha hace hacer hago hasta hay la las le les lo los mas me mi mis muy necesito no nos o para
