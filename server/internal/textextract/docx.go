@@ -84,7 +84,7 @@ func (r *docxReader) readParagraph(paragraph *element) []Block {
 			switch content.name {
 			case "t":
 				line.WriteString(content.text)
-				isLineBold = isLineBold && (isStyleBold || isBoldRun(run))
+				isLineBold = isLineBold && isBoldRun(run, isStyleBold)
 			case "tab":
 				line.WriteByte(' ')
 			case "noBreakHyphen":
@@ -108,9 +108,14 @@ func (r *docxReader) readParagraph(paragraph *element) []Block {
 }
 
 // isBoldRun reports whether run is bold or has no visible text.
-func isBoldRun(run *element) bool {
-	text := run.find("t")
-	return run.find("rPr", "b").isEnabled() || text == nil || strings.TrimSpace(text.text) == ""
+func isBoldRun(run *element, isStyleBold bool) bool {
+	if text := run.find("t"); text == nil || strings.TrimSpace(text.text) == "" {
+		return true
+	}
+	if bold := run.find("rPr", "b"); bold != nil {
+		return bold.isEnabled()
+	}
+	return isStyleBold
 }
 
 // readTable returns one block for each row. A row of one cell is a frame around ordinary paragraphs.
@@ -130,7 +135,7 @@ func (r *docxReader) readTable(table *element) []Block {
 		r.rowByteCount += len(text)
 		blocks = append(blocks, Block{Text: text, Page: r.page, IsTableRow: true})
 		if previousCells == nil && isHeaderRow(cells, isMarkedAsHeader(row)) {
-			columnHeadings = cells
+			columnHeadings, blocks[len(blocks)-1].IsTableHeader = cells, true
 		}
 		previousCells = cells
 	}
@@ -177,7 +182,7 @@ func isMarkedAsHeader(row *element) bool {
 		return true
 	}
 	for _, run := range row.findAll("r") {
-		if !isBoldRun(run) {
+		if !isBoldRun(run, false) {
 			return false
 		}
 	}

@@ -5,6 +5,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"maps"
+	"slices"
 	"strings"
 	"time"
 	"unicode"
@@ -31,6 +33,8 @@ type Block struct {
 	Page int
 	// IsTableRow marks text whose cells must stay in one chunk.
 	IsTableRow bool
+	// IsTableHeader marks the row that holds the column headings of the rows after it.
+	IsTableHeader bool
 }
 
 // Extract returns the text of a file in reading order. The format is detected from content.
@@ -80,7 +84,11 @@ func normalizeBlocks(blocks []Block) ([]Block, error) {
 		if byteCount += len(block.Text); byteCount > maxTextBytes {
 			return nil, newError(ReasonTooLarge, "text exceeds %d bytes", maxTextBytes)
 		}
-		block.Text = normalizeText(block.Text)
+		if key, value, isPair := strings.Cut(block.Text, pairSeparator); isPair && block.IsTableRow {
+			block.Text = strings.TrimSpace(normalizeText(key) + pairSeparator + normalizeText(value))
+		} else {
+			block.Text = normalizeText(block.Text)
+		}
 		if strings.ContainsFunc(block.Text, isAlphanumeric) {
 			normalized = append(normalized, block)
 			hasWords = hasWords || strings.ContainsFunc(block.Text, unicode.IsLetter)
@@ -89,7 +97,20 @@ func normalizeBlocks(blocks []Block) ([]Block, error) {
 	if !hasWords {
 		return nil, newError(ReasonNoText, "No readable text")
 	}
+	rankHeadings(normalized)
 	return normalized, nil
+}
+
+// rankHeadings renumbers the heading levels that a file uses as 1, 2, 3 and so on.
+func rankHeadings(blocks []Block) {
+	isUsed := map[int]bool{0: true}
+	for _, block := range blocks {
+		isUsed[block.HeadingLevel] = true
+	}
+	levels := slices.Sorted(maps.Keys(isUsed))
+	for index, block := range blocks {
+		blocks[index].HeadingLevel, _ = slices.BinarySearch(levels, block.HeadingLevel)
+	}
 }
 
 // NFKC would expand these too, but it also rewrites "½" and "º", which recipes depend on.

@@ -14,43 +14,55 @@ const (
 	maxHeadingSize = 200
 )
 
-var (
-	brokenWordPattern     = regexp.MustCompile(`(\pL+)\x02(\pL+)`)
-	hyphenatedWordPattern = regexp.MustCompile(`\pL+-\pL+`)
-)
+var sectionNumberPattern = regexp.MustCompile(`^\d+(\.\d+)+\.? `)
 
 // buildPDFBlocks infers the headings, paragraphs and tables that a PDF only draws.
 func buildPDFBlocks(pages [][]pdfLine) []Block {
 	for index := range pages {
-		pages[index] = attachPrices(pages[index])
+		pages[index] = mergeWrappedRows(attachPrices(pages[index]))
 	}
 	lines := removeRunningLines(pages)
 	bodyFont := findBodyFont(lines)
-	isHeading := func(line pdfLine) bool {
-		isProminent := line.font.size >= bodyFont.size*headingSizeRatio || line.font.isBold && !bodyFont.isBold && line.font.size >= bodyFont.size ||
-			line.font.size > bodyFont.size && isUpperCase(line.getText())
-		return isProminent && len(line.segments) == 1 && isHeadingText(line.getText())
-	}
 
 	var blocks []Block
+	isAfterRow := false
 	for len(lines) > 0 {
-		if rows, lineCount := readPDFTable(lines, isHeading); lineCount > 0 {
-			blocks, lines = append(blocks, rows...), lines[lineCount:]
-			continue
+		// A regular line in the middle of a table whose columns were not recognised is not a header.
+		if !isAfterRow || lines[0].font.isBold {
+			if rows := readPDFTable(lines, bodyFont); len(rows) > 0 {
+				blocks, lines, isAfterRow = append(blocks, rows...), lines[len(rows):], true
+				continue
+			}
 		}
 		first := lines[0]
-		texts := []string{first.getText()}
+		texts := []string{strings.Join(first.listCells(), " ")}
 		for len(texts) < len(lines) && isWrapped(lines[len(texts)-1], lines[len(texts)]) {
-			texts = append(texts, lines[len(texts)].getText())
+			texts = append(texts, strings.Join(lines[len(texts)].listCells(), " "))
 		}
-		block := Block{Text: joinPDFLines(texts), Page: first.page, IsTableRow: len(first.segments) > 1}
-		if isHeading(first) && isHeadingText(block.Text) {
+		block := Block{Text: first.getText(), Page: first.page, IsTableRow: len(first.segments) > 1}
+		if len(texts) > 1 {
+			// The wide gaps of a wrapped paragraph come from justification, not from columns.
+			block.Text, block.IsTableRow = joinPDFLines(texts), false
+		}
+		if isHeading(first, bodyFont) && isHeadingText(block.Text) {
 			block.HeadingLevel = max(1, maxHeadingSize-int(first.font.size))
 		}
+		isAfterRow = block.IsTableRow || isAfterRow && block.HeadingLevel == 0 && countWords(block.Text) < minWrappedLineWords
 		blocks, lines = append(blocks, block), lines[len(texts):]
 	}
 	repairBrokenWords(blocks)
+	restoreLigatures(blocks)
 	return blocks
+}
+
+func isHeading(line pdfLine, bodyFont pdfFont) bool {
+	text := line.getText()
+	if len(line.segments) > 1 || line.font.size < bodyFont.size || !isHeadingText(text) {
+		return false
+	}
+	return line.font.size >= bodyFont.size*headingSizeRatio ||
+		line.font.isBold && !bodyFont.isBold ||
+		line.font.size > bodyFont.size && (isUpperCase(text) || sectionNumberPattern.MatchString(text))
 }
 
 // findBodyFont returns the font of the most words.
@@ -80,35 +92,9 @@ func isWrapped(previous, next pdfLine) bool {
 	}
 	isAdjacent := previous.box.bottom-next.box.top < next.box.getHeight()
 	endsMidSentence := countWords(previousText) >= minWrappedLineWords && !strings.ContainsAny(previousText[len(previousText)-1:], ".:!?")
-	return isAdjacent && previous.font == next.font && len(next.segments) == 1 && (endsMidSentence || strings.HasSuffix(previousText, ","))
+	return isAdjacent && previous.font == next.font && len(previous.segments)+len(next.segments) == 2 && (endsMidSentence || strings.HasSuffix(previousText, ","))
 }
 
 func joinPDFLines(texts []string) string {
 	return strings.ReplaceAll(strings.Join(texts, " "), string(lineEndHyphen)+" ", string(lineEndHyphen))
-}
-
-// repairBrokenWords joins the words that a line end split. The hyphen stays in a word
-// that has one elsewhere in the document, such as "cross-contamination".
-func repairBrokenWords(blocks []Block) {
-	isHyphenated := map[string]bool{}
-	for _, block := range blocks {
-		if strings.Contains(block.Text, "-") {
-			for _, word := range hyphenatedWordPattern.FindAllString(block.Text, -1) {
-				isHyphenated[strings.ToLower(word)] = true
-			}
-		}
-	}
-	hyphen := string(lineEndHyphen)
-	for index, block := range blocks {
-		if !strings.Contains(block.Text, hyphen) {
-			continue
-		}
-		text := brokenWordPattern.ReplaceAllStringFunc(block.Text, func(word string) string {
-			if isHyphenated[strings.ToLower(strings.Replace(word, hyphen, "-", 1))] {
-				return word
-			}
-			return strings.Replace(word, hyphen, "", 1)
-		})
-		blocks[index].Text = strings.ReplaceAll(text, hyphen, "-")
-	}
 }

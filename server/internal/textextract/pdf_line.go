@@ -1,7 +1,5 @@
 package textextract
 
-import "strings"
-
 // box is a rectangle in points.
 type box struct{ left, right, bottom, top float64 }
 
@@ -13,14 +11,25 @@ func (b box) getHeight() float64 { return b.top - b.bottom }
 
 // isLeftOf reports whether other is further right on the same line of text.
 func (b box) isLeftOf(other box) bool {
-	verticalOverlap := min(b.top, other.top) - max(b.bottom, other.bottom)
-	return other.left > b.left && verticalOverlap > min(b.getHeight(), other.getHeight())/2
+	return other.left > b.left && -measureVerticalGap(b, other) > min(b.getHeight(), other.getHeight())/2
+}
+
+// measureHorizontalGap is negative when the boxes overlap horizontally.
+func measureHorizontalGap(first, second box) float64 {
+	return max(first.left, second.left) - min(first.right, second.right)
+}
+
+// measureVerticalGap is negative when the boxes overlap vertically.
+func measureVerticalGap(first, second box) float64 {
+	return max(first.bottom, second.bottom) - min(first.top, second.top)
 }
 
 type pdfWord struct {
 	text           string
 	box            box
 	characterIndex int
+	// lineHeight is the longer side of the first character, which also holds for a rotated column heading.
+	lineHeight float64
 }
 
 type pdfFont struct {
@@ -34,14 +43,14 @@ type pdfSegment struct {
 	box   box
 }
 
-func (s pdfSegment) getText() string { return strings.Join(s.words, " ") }
+func (s pdfSegment) getText() string { return joinPDFLines(s.words) }
 
 type pdfLine struct {
 	segments []pdfSegment
 	box      box
 	font     pdfFont
 	page     int
-	// The indexes of the first characters of the line's first and last words.
+	// The indexes of the first characters of the line's first and last words, a list marker aside.
 	firstCharacterIndex, lastCharacterIndex int
 }
 
@@ -53,7 +62,7 @@ func (l pdfLine) listCells() []string {
 	return cells
 }
 
-func (l pdfLine) getText() string { return strings.Join(l.listCells(), cellSeparator) }
+func (l pdfLine) getText() string { return formatRow(nil, l.listCells()) }
 
 // groupWordsIntoLines keeps the order in which the file draws its text, which follows its columns.
 func groupWordsIntoLines(words []pdfWord) []pdfLine {
@@ -69,7 +78,10 @@ func groupWordsIntoLines(words []pdfWord) []pdfLine {
 		}
 		line, previous := &lines[len(lines)-1], words[index-1]
 		followsListMarker := previous.characterIndex == line.firstCharacterIndex && listMarkerPattern.MatchString(previous.text)
-		if followsListMarker || !isCellGap(previous.box, word.box) {
+		if followsListMarker {
+			line.firstCharacterIndex = word.characterIndex
+		}
+		if followsListMarker || !isCellGap(previous, word) {
 			last := &line.segments[len(line.segments)-1]
 			last.words, last.box = append(last.words, word.text), last.box.union(word.box)
 		} else {
@@ -80,12 +92,10 @@ func groupWordsIntoLines(words []pdfWord) []pdfLine {
 	return lines
 }
 
-// isCellGap reports whether two words are more than a line height apart.
-// The narrower side of a box stands for its height, because column headings are often rotated.
-func isCellGap(previous, next box) bool {
-	lineHeight := next.getHeight()
-	if width := next.right - next.left; lineHeight > 2*width && previous.getHeight() > 2*(previous.right-previous.left) {
-		lineHeight = width
-	}
-	return next.left-previous.right > lineHeight
+// cellGapRatio lies between a space, about a quarter of the line height, and the padding of two table cells.
+const cellGapRatio = 0.6
+
+// isCellGap reports whether two words of a line are in different table cells.
+func isCellGap(previous, next pdfWord) bool {
+	return next.box.left-previous.box.right > min(previous.lineHeight, next.lineHeight)*cellGapRatio
 }

@@ -86,7 +86,8 @@ func (p pdfTextPage) locateWord(text string, firstIndex, lastIndex int) (pdfWord
 		return pdfWord{}, err
 	}
 	lastBox, err := p.readBox(lastIndex)
-	return pdfWord{text: text, box: firstBox.union(lastBox), characterIndex: firstIndex}, err
+	lineHeight := max(firstBox.getHeight(), firstBox.right-firstBox.left)
+	return pdfWord{text: text, box: firstBox.union(lastBox), characterIndex: firstIndex, lineHeight: lineHeight}, err
 }
 
 // readBox returns the font-high box of a character as it is displayed, with y growing upwards.
@@ -103,15 +104,15 @@ func (p pdfTextPage) readBox(index int) (box, error) {
 	return result, nil
 }
 
-// readLineFont returns the less prominent of the fonts at both ends of line,
-// so that a bold lead-in does not make a heading of it.
+// readLineFont returns the font of the first word. It is bold only if the last word is too,
+// so that a bold lead-in does not make a heading of the line.
 func (p pdfTextPage) readLineFont(line pdfLine) (pdfFont, error) {
 	first, err := p.readFont(line.firstCharacterIndex)
 	if err != nil {
 		return pdfFont{}, err
 	}
 	last, err := p.readFont(line.lastCharacterIndex)
-	return pdfFont{size: min(first.size, last.size), isBold: first.isBold && last.isBold}, err
+	return pdfFont{size: first.size, isBold: first.isBold && last.isBold}, err
 }
 
 func (p pdfTextPage) readFont(index int) (pdfFont, error) {

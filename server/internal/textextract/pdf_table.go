@@ -3,115 +3,107 @@ package textextract
 import (
 	"math"
 	"slices"
-	"strings"
 )
 
-// pdfTable assigns text to the columns of a header line by its horizontal position.
-type pdfTable struct {
-	header pdfLine
-	rows   []pdfRow
-}
+// maxSampledRows is the number of lines below a header that are checked for a column without a heading.
+const maxSampledRows = 10
 
-type pdfRow struct {
-	cells [][]string
-	page  int
-	// lastColumn and lastBox locate the text that was added last.
-	lastColumn int
-	lastBox    box
-}
+// pdfHeader holds the heading and position of each column of a table, from left to right.
+type pdfHeader []pdfSegment
 
-// readPDFTable reads the table whose header is lines[0] and returns its rows and line count.
-// It returns no rows when lines[0] is not a header. A table continues across pages.
-func readPDFTable(lines []pdfLine, isHeading func(pdfLine) bool) ([]Block, int) {
-	table := pdfTable{header: lines[0]}
-	columnHeadings := table.header.listCells()
-	if len(columnHeadings) > maxColumnCount || !isHeaderRow(columnHeadings, table.header.font.isBold) {
-		return nil, 0
+// readPDFTable returns one block for each line of the table whose header is lines[0], or none
+// when that is not a header. Cells are assigned to columns by position, also on later pages.
+func readPDFTable(lines []pdfLine, bodyFont pdfFont) []Block {
+	first := lines[0]
+	if len(first.segments) > maxColumnCount || !isHeaderRow(first.listCells(), first.font.isBold) {
+		return nil
 	}
-	lineCount := 1
-	for _, line := range lines[1:] {
-		if isHeading(line) && line.font.size > table.header.font.size || !table.fitsColumns(line) {
+	sampledRows := lines[1:min(len(lines), maxSampledRows)]
+	if index := slices.IndexFunc(sampledRows, func(line pdfLine) bool { return endsTable(line, first, bodyFont) }); index >= 0 {
+		sampledRows = sampledRows[:index]
+	}
+	header := pdfHeader(first.segments).withRowNameColumn(sampledRows)
+	if !slices.ContainsFunc(sampledRows, func(line pdfLine) bool { return len(line.segments) > 1 && header.fitsLine(line) }) {
+		return nil
+	}
+
+	var blocks []Block
+	for _, line := range lines {
+		if endsTable(line, first, bodyFont) || !header.fitsLine(line) {
 			break
 		}
-		lineCount++
-		if !slices.Equal(line.listCells(), columnHeadings) {
-			table.addLine(line)
+		block := Block{Text: line.getText(), Page: line.page, IsTableRow: true, IsTableHeader: line.getText() == first.getText()}
+		if len(line.segments) > 1 && !block.IsTableHeader {
+			block.Text = header.formatLine(line)
 		}
+		blocks = append(blocks, block)
 	}
-
-	blocks := []Block{{Text: table.header.getText(), Page: table.header.page, IsTableRow: true}}
-	hasFullRow := false
-	for _, row := range table.rows {
-		cells, filledCount := make([]string, len(row.cells)), 0
-		for index, texts := range row.cells {
-			cells[index] = joinPDFLines(texts)
-			filledCount += min(len(texts), 1)
-		}
-		text := strings.Join(cells, " ")
-		if filledCount > 1 {
-			text, hasFullRow = formatRow(columnHeadings, cells), true
-		}
-		blocks = append(blocks, Block{Text: text, Page: row.page, IsTableRow: true})
-	}
-	if !hasFullRow {
-		return nil, 0
-	}
-	return blocks, lineCount
+	return blocks
 }
 
-// fitsColumns reports whether no segment of line runs under two column headings.
-func (t *pdfTable) fitsColumns(line pdfLine) bool {
+// endsTable reports whether line is a section heading or the header of another table.
+func endsTable(line, headerLine pdfLine, bodyFont pdfFont) bool {
+	if len(line.segments) > 1 {
+		return line.font.isBold && line.getText() != headerLine.getText() && isHeaderRow(line.listCells(), false)
+	}
+	return line.font.size > headerLine.font.size && isHeading(line, bodyFont)
+}
+
+// withRowNameColumn adds a first column without a heading when rows start left of every heading,
+// as in an allergen chart with an empty corner cell.
+func (h pdfHeader) withRowNameColumn(rows []pdfLine) pdfHeader {
+	var rowNames []box
+	for _, row := range rows {
+		if len(row.segments) < 2 {
+			continue
+		}
+		if row.segments[0].box.right >= h[0].box.left {
+			return h
+		}
+		rowNames = append(rowNames, row.segments[0].box)
+	}
+	if len(rowNames) == 0 {
+		return h
+	}
+	column := rowNames[0]
+	for _, rowName := range rowNames {
+		column = column.union(rowName)
+	}
+	return append(pdfHeader{{box: column}}, h...)
+}
+
+// fitsLine reports whether each segment of line lies in a column of its own and under one heading at most.
+func (h pdfHeader) fitsLine(line pdfLine) bool {
+	previousColumn := -1
 	for _, segment := range line.segments {
-		coveredCount := 0
-		for _, heading := range t.header.segments {
+		column, coveredCount := h.findColumn(segment.box), 0
+		for _, heading := range h {
 			if measureHorizontalGap(heading.box, segment.box) < 0 {
 				coveredCount++
 			}
 		}
-		if coveredCount > 1 {
+		if column == previousColumn || coveredCount > 1 {
 			return false
 		}
+		previousColumn = column
 	}
 	return true
 }
 
-// addLine starts a row where the text moves back to an earlier column or skips a line within one.
-func (t *pdfTable) addLine(line pdfLine) {
+func (h pdfHeader) formatLine(line pdfLine) string {
+	cells := make([]string, len(h))
 	for _, segment := range line.segments {
-		column := t.findColumn(segment.box)
-		if len(t.rows) == 0 || !t.rows[len(t.rows)-1].isContinuedBy(line, column, segment.box) {
-			t.rows = append(t.rows, pdfRow{cells: make([][]string, len(t.header.segments)), page: line.page})
-		}
-		row := &t.rows[len(t.rows)-1]
-		row.cells[column] = append(row.cells[column], segment.getText())
-		row.lastColumn, row.lastBox = column, segment.box
+		cells[h.findColumn(segment.box)] = segment.getText()
 	}
+	return formatRow(pdfLine{segments: h}.listCells(), cells)
 }
 
-func (r pdfRow) isContinuedBy(line pdfLine, column int, position box) bool {
-	if line.page != r.page || column < r.lastColumn {
-		return false
-	}
-	// A later cell starts beside the row, and a wrapped cell continues directly below its last line.
-	gap := r.lastBox.bottom - position.top
-	if column > r.lastColumn {
-		return gap < 0
-	}
-	startsFullRow := column == 0 && len(line.segments) > 1 && gap > position.getHeight()/4
-	return gap < position.getHeight()/2 && !startsFullRow
-}
-
-func (t *pdfTable) findColumn(position box) int {
+func (h pdfHeader) findColumn(position box) int {
 	nearestColumn, nearestGap := 0, math.Inf(1)
-	for column, heading := range t.header.segments {
+	for column, heading := range h {
 		if gap := measureHorizontalGap(heading.box, position); gap < nearestGap {
 			nearestColumn, nearestGap = column, gap
 		}
 	}
 	return nearestColumn
-}
-
-// measureHorizontalGap is negative when the boxes overlap horizontally.
-func measureHorizontalGap(first, second box) float64 {
-	return max(first.left, second.left) - min(first.right, second.right)
 }

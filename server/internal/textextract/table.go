@@ -7,6 +7,7 @@ import (
 
 const (
 	cellSeparator = " | "
+	pairSeparator = "\t"
 
 	maxColumnHeadingWords = 8
 	maxColumnHeadingBytes = 100
@@ -15,8 +16,11 @@ const (
 )
 
 // formatRow joins the non-empty cells of a row, each prefixed with its column heading if there is one:
-// "Dish: Caesar salad | Allergens: egg, fish". The row then makes sense in any chunk.
+// "Dish: Caesar salad | Egg: X | Fish: X". Two columns cannot be confused, so they are only joined by a tab.
 func formatRow(columnHeadings, cells []string) string {
+	if len(cells) <= 2 {
+		return strings.Join(cells, pairSeparator)
+	}
 	var labelledCells []string
 	for index, cell := range cells {
 		if cell = strings.TrimSpace(cell); cell == "" {
@@ -37,13 +41,15 @@ func formatRow(columnHeadings, cells []string) string {
 // isMarked says that the file sets the row apart, for example in bold.
 func isHeaderRow(cells []string, isMarked bool) bool {
 	headingCount := 0
+	isSeen := map[string]bool{}
 	for _, cell := range cells {
 		wordCount := countWords(cell)
-		if wordCount > maxColumnHeadingWords || !isMarked && strings.ContainsFunc(cell, unicode.IsDigit) {
+		if isSeen[cell] || wordCount > maxColumnHeadingWords || !isMarked && strings.ContainsFunc(cell, unicode.IsDigit) {
 			return false
 		}
 		if wordCount > 0 {
 			headingCount++
+			isSeen[cell] = true
 		}
 	}
 	return headingCount >= minUnmarkedHeaderColumns || isMarked && headingCount > 1

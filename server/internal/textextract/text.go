@@ -18,9 +18,8 @@ var (
 	lineBreakReplacer      = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\f", "\n", "\ufeff", "")
 	markdownHeadingPattern = regexp.MustCompile(`^(#{1,6})\s+(.+)`)
 	markdownRulePattern    = regexp.MustCompile(`^\|?(\s*:?-{2,}:?\s*\|)+(\s*:?-{2,}:?)?$`)
-	markdownLinkPattern    = regexp.MustCompile(`!?\[([^\]]*)\]\([^)]*\)`)
 	underlinePattern       = regexp.MustCompile(`^(={3,}|-{3,})$`)
-	listMarkerPattern      = regexp.MustCompile(`^([-*–•·▪◦●○■□☐☑✓➢\p{Co}]|\(?(\d{1,2}|[a-z])[.)])(\s|$)`)
+	listMarkerPattern      = regexp.MustCompile(`^([-*–•·▪◦●○■□☐☑✓➢\p{Co}]|\(?(\d{1,2}|[a-z])[.)])([\s\p{Z}]|$)`)
 )
 
 // readText reads plain text. It understands Markdown headings and tables, tab-separated
@@ -39,7 +38,7 @@ func readText(content []byte) ([]Block, error) {
 	var lines []string
 	for line := range strings.SplitSeq(text+"\n", "\n") {
 		if strings.TrimSpace(line) != "" {
-			lines = append(lines, removeMarkdownStyles(line))
+			lines = append(lines, line)
 			continue
 		}
 		blocks = append(blocks, parseTextLines(lines)...)
@@ -58,13 +57,6 @@ func decodeText(content []byte) (string, error) {
 	}
 	text, err := io.ReadAll(reader)
 	return string(text), err
-}
-
-func removeMarkdownStyles(line string) string {
-	if strings.Contains(line, "](") {
-		line = markdownLinkPattern.ReplaceAllString(line, "$1")
-	}
-	return strings.ReplaceAll(line, "**", "")
 }
 
 // parseTextLines turns a run of non-blank lines into blocks.
@@ -106,7 +98,7 @@ func parseTextTable(lines []string) (rows []Block, lineCount int) {
 		}
 		rows = append(rows, Block{Text: formatRow(columnHeadings, cells), IsTableRow: true})
 		if lineCount == 0 && isHeaderRow(cells, markdownRulePattern.MatchString(strings.TrimSpace(lines[1]))) {
-			columnHeadings = cells
+			columnHeadings, rows[0].IsTableHeader = cells, true
 		}
 		if markdownRulePattern.MatchString(strings.TrimSpace(line)) {
 			rows = rows[:len(rows)-1]
