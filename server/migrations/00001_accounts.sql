@@ -35,7 +35,7 @@ CREATE TABLE email_codes (
 
 -- key_hash is a digest, so the table holds no e-mail or IP address.
 CREATE TABLE rate_limits (
-    key_hash   bytea PRIMARY KEY,
+    key_hash   text PRIMARY KEY,
     hit_count  integer NOT NULL,
     expires_at timestamptz NOT NULL
 );

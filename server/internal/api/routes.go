@@ -1,0 +1,27 @@
+package api
+
+import (
+	"truebite.app/server/internal/account"
+	"truebite.app/server/internal/cycle"
+	"truebite.app/server/internal/notification"
+	"truebite.app/server/internal/realtime"
+	"truebite.app/server/internal/team"
+)
+
+// Services are the services that the handlers call.
+type Services struct {
+	PublicURL     string
+	Hub           *realtime.Hub
+	Accounts      *account.Service
+	Teams         *team.Service
+	Notifications *notification.Service
+	Cycles        *cycle.Service
+}
+
+func (r *router) registerRoutes() {
+	r.withTag("auth").registerAuthRoutes()
+	r.withTag("profile").registerProfileRoutes()
+	r.withTag("teams").registerTeamRoutes()
+	r.withTag("members").registerMemberRoutes()
+	r.withTag("notifications").registerNotificationRoutes()
+}

@@ -1,0 +1,22 @@
+package app
+
+import (
+	"truebite.app/server/internal/account"
+	"truebite.app/server/internal/api"
+	"truebite.app/server/internal/cycle"
+	"truebite.app/server/internal/infra"
+	"truebite.app/server/internal/notification"
+	"truebite.app/server/internal/ratelimit"
+	"truebite.app/server/internal/realtime"
+	"truebite.app/server/internal/team"
+)
+
+func buildServices(resources infra.Resources, deps Dependencies) api.Services {
+	limiter := ratelimit.NewLimiter(resources)
+	s := api.Services{PublicURL: deps.Config.PublicURL, Hub: realtime.NewHub()}
+	s.Notifications = notification.NewService(resources, deps.NewPushSender(resources.Events))
+	s.Cycles = cycle.NewService(resources, s.Notifications)
+	s.Teams = team.NewService(resources, limiter, s.Cycles, s.Notifications)
+	s.Accounts = account.NewService(resources, deps.Config, limiter, deps.Mailer, s.Teams)
+	return s
+}

@@ -1,0 +1,1212 @@
+components:
+  schemas:
+    ConfirmEmailRequest:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 12
+          minLength: 6
+          type: string
+      required:
+        - code
+      type: object
+    CreateTeamRequest:
+      additionalProperties: false
+      properties:
+        name:
+          maxLength: 60
+          minLength: 1
+          type: string
+        restaurantType:
+          enum:
+            - casual
+            - fine_dining
+            - quick_service
+            - cafe
+            - bar
+            - other
+          type: string
+        timezone:
+          description: IANA timezone name.
+          maxLength: 64
+          minLength: 1
+          type: string
+      required:
+        - timezone
+        - name
+        - restaurantType
+      type: object
+    ErrorBody:
+      additionalProperties: false
+      properties:
+        code:
+          description: Stable identifier of the error.
+          type: string
+        fields:
+          items:
+            $ref: "#/components/schemas/FieldError"
+          type: array
+        message:
+          description: Technical description, not meant for users.
+          type: string
+      required:
+        - code
+        - message
+      type: object
+    FieldError:
+      additionalProperties: false
+      properties:
+        code:
+          type: string
+        field:
+          type: string
+      required:
+        - field
+        - code
+      type: object
+    JoinTeamRequest:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 20
+          minLength: 1
+          type: string
+      required:
+        - code
+      type: object
+    LoginRequest:
+      additionalProperties: false
+      properties:
+        email:
+          maxLength: 254
+          minLength: 1
+          type: string
+        password:
+          maxLength: 72
+          minLength: 1
+          type: string
+      required:
+        - email
+        - password
+      type: object
+    MagicLinkRequest:
+      additionalProperties: false
+      properties:
+        email:
+          maxLength: 254
+          minLength: 1
+          type: string
+        reason:
+          description: Selects the wording; either code serves both purposes.
+          enum:
+            - sign_in
+            - reset_password
+          type: string
+      required:
+        - email
+      type: object
+    MarkReadRequest:
+      additionalProperties: false
+      properties:
+        ids:
+          items:
+            type: string
+          maxItems: 100
+          type: array
+      required:
+        - ids
+      type: object
+    Member:
+      additionalProperties: false
+      properties:
+        displayName:
+          type: string
+        id:
+          type: string
+        joinedAt:
+          format: date-time
+          type: string
+        role:
+          enum:
+            - admin
+            - staff
+          type: string
+      required:
+        - id
+        - displayName
+        - role
+        - joinedAt
+      type: object
+    MemberList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Member"
+          type: array
+      required:
+        - items
+      type: object
+    Notification:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        eventKey:
+          type: string
+        id:
+          type: string
+        kind:
+          enum:
+            - quiz_due
+            - reminder
+            - manager_reminder
+            - winner
+            - gap_reported
+            - gap_resolved
+            - member_joined
+            - question_reported
+            - document_failed
+          type: string
+        pushStatus:
+          enum:
+            - muted
+            - pending
+            - sent
+            - failed
+          type: string
+        read:
+          type: boolean
+        targetId:
+          description: The cycle, question or document that the notification is about.
+          type: string
+        teamId:
+          type: string
+        teamName:
+          type: string
+        title:
+          type: string
+      required:
+        - id
+        - teamId
+        - teamName
+        - kind
+        - eventKey
+        - title
+        - body
+        - pushStatus
+        - read
+        - createdAt
+      type: object
+    NotificationList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Notification"
+          type: array
+      required:
+        - items
+      type: object
+    NotificationToggles:
+      additionalProperties: false
+      properties:
+        gap:
+          type: boolean
+        quizDue:
+          type: boolean
+        reminder:
+          type: boolean
+        teamActivity:
+          type: boolean
+        winner:
+          type: boolean
+      required:
+        - quizDue
+        - reminder
+        - winner
+        - gap
+        - teamActivity
+      type: object
+    PasswordResetRequest:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 12
+          minLength: 6
+          type: string
+        email:
+          maxLength: 254
+          minLength: 1
+          type: string
+        password:
+          maxLength: 72
+          minLength: 8
+          type: string
+      required:
+        - password
+        - email
+        - code
+      type: object
+    PushTokenRequest:
+      additionalProperties: false
+      properties:
+        token:
+          maxLength: 512
+          minLength: 1
+          type: string
+      required:
+        - token
+      type: object
+    RedeemCodeRequest:
+      additionalProperties: false
+      properties:
+        code:
+          maxLength: 12
+          minLength: 6
+          type: string
+        email:
+          maxLength: 254
+          minLength: 1
+          type: string
+      required:
+        - email
+        - code
+      type: object
+    RefreshRequest:
+      additionalProperties: false
+      properties:
+        refreshToken:
+          maxLength: 1024
+          type: string
+      required:
+        - refreshToken
+      type: object
+    Session:
+      additionalProperties: false
+      properties:
+        accessToken:
+          type: string
+        passwordRevoked:
+          description: A magic link proved an unconfirmed address and removed its password.
+          type: boolean
+        refreshToken:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+      required:
+        - accessToken
+        - refreshToken
+        - user
+        - passwordRevoked
+      type: object
+    SetPasswordRequest:
+      additionalProperties: false
+      properties:
+        currentPassword:
+          description: Required when the account has a password.
+          maxLength: 72
+          type: string
+        password:
+          maxLength: 72
+          minLength: 8
+          type: string
+      required:
+        - password
+      type: object
+    SetRoleRequest:
+      additionalProperties: false
+      properties:
+        role:
+          enum:
+            - admin
+            - staff
+          type: string
+      required:
+        - role
+      type: object
+    SignUpRequest:
+      additionalProperties: false
+      properties:
+        displayName:
+          maxLength: 60
+          minLength: 1
+          type: string
+        email:
+          maxLength: 254
+          minLength: 1
+          type: string
+        password:
+          maxLength: 72
+          minLength: 8
+          type: string
+      required:
+        - displayName
+        - email
+        - password
+      type: object
+    Team:
+      additionalProperties: false
+      properties:
+        accuracyGoal:
+          format: int64
+          type: integer
+        autopilot:
+          type: boolean
+        cycleLength:
+          enum:
+            - daily
+            - weekly
+            - fortnightly
+          type: string
+        id:
+          type: string
+        inviteCode:
+          description: Admins only.
+          type: string
+        inviteUrl:
+          description: Admins only. A web link that opens the app with the code.
+          type: string
+        memberCount:
+          format: int64
+          type: integer
+        membershipId:
+          type: string
+        name:
+          type: string
+        plan:
+          enum:
+            - free
+            - pro
+          type: string
+        proExpiresAt:
+          format: date-time
+          type: string
+        requiredPerCycle:
+          format: int64
+          type: integer
+        restaurantType:
+          enum:
+            - casual
+            - fine_dining
+            - quick_service
+            - cafe
+            - bar
+            - other
+          type: string
+        role:
+          enum:
+            - admin
+            - staff
+          type: string
+        timezone:
+          type: string
+      required:
+        - id
+        - name
+        - restaurantType
+        - role
+        - membershipId
+        - memberCount
+        - plan
+        - timezone
+        - cycleLength
+        - requiredPerCycle
+        - accuracyGoal
+        - autopilot
+      type: object
+    TeamList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Team"
+          type: array
+      required:
+        - items
+      type: object
+    UpdateProfileRequest:
+      additionalProperties: false
+      properties:
+        displayName:
+          maxLength: 60
+          minLength: 1
+          type: string
+        language:
+          enum:
+            - en
+            - es
+          type: string
+        notifications:
+          $ref: "#/components/schemas/NotificationToggles"
+      type: object
+    UpdateTeamRequest:
+      additionalProperties: false
+      properties:
+        name:
+          maxLength: 60
+          minLength: 1
+          type: string
+        restaurantType:
+          enum:
+            - casual
+            - fine_dining
+            - quick_service
+            - cafe
+            - bar
+            - other
+          type: string
+      required:
+        - name
+        - restaurantType
+      type: object
+    User:
+      additionalProperties: false
+      properties:
+        displayName:
+          type: string
+        email:
+          type: string
+        emailConfirmed:
+          type: boolean
+        hasPassword:
+          type: boolean
+        id:
+          type: string
+        language:
+          description: Language of mail and pushes.
+          enum:
+            - en
+            - es
+          type: string
+        notifications:
+          $ref: "#/components/schemas/NotificationToggles"
+      required:
+        - id
+        - displayName
+        - email
+        - emailConfirmed
+        - hasPassword
+        - language
+        - notifications
+      type: object
+  securitySchemes:
+    bearer:
+      bearerFormat: JWT
+      scheme: bearer
+      type: http
+info:
+  title: Truebite API
+  version: 1.0.0
+openapi: 3.1.0
+paths:
+  /auth/login:
+    post:
+      operationId: logIn
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LoginRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      summary: Sign in with a password
+      tags:
+        - auth
+      x-access: public
+      x-requires-pro: false
+  /auth/logout:
+    post:
+      operationId: logOut
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      summary: Revoke the session
+      tags:
+        - auth
+      x-access: public
+      x-requires-pro: false
+  /auth/magic-link:
+    post:
+      operationId: requestMagicLink
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MagicLinkRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      summary: Mail a sign-in link and code
+      tags:
+        - auth
+      x-access: public
+      x-requires-pro: false
+  /auth/magic-link/redeem:
+    post:
+      operationId: redeemMagicLink
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RedeemCodeRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      summary: Sign in with a mailed code
+      tags:
+        - auth
+      x-access: public
+      x-requires-pro: false
+  /auth/password-reset:
+    post:
+      operationId: resetPassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      summary: Set a password with a mailed code
+      tags:
+        - auth
+      x-access: public
+      x-requires-pro: false
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      summary: Rotate the session's tokens
+      tags:
+        - auth
+      x-access: public
+      x-requires-pro: false
+  /auth/signup:
+    post:
+      operationId: signUp
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SignUpRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      summary: Create an account
+      tags:
+        - auth
+      x-access: public
+      x-requires-pro: false
+  /me:
+    delete:
+      operationId: deleteAccount
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Erase the caller's account
+      tags:
+        - profile
+      x-access: user
+      x-requires-pro: false
+    get:
+      operationId: getProfile
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the caller's account
+      tags:
+        - profile
+      x-access: user
+      x-requires-pro: false
+    patch:
+      operationId: updateProfile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateProfileRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Change name, language or notification toggles
+      tags:
+        - profile
+      x-access: user
+      x-requires-pro: false
+  /me/email-confirmation:
+    post:
+      operationId: requestEmailConfirmation
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Mail a new confirmation code
+      tags:
+        - profile
+      x-access: user
+      x-requires-pro: false
+  /me/email-confirmation/redeem:
+    post:
+      operationId: confirmEmail
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ConfirmEmailRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Confirm the address with a mailed code
+      tags:
+        - profile
+      x-access: user
+      x-requires-pro: false
+  /me/notifications:
+    get:
+      operationId: listNotifications
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the caller's notifications
+      tags:
+        - notifications
+      x-access: user
+      x-requires-pro: false
+  /me/notifications/read:
+    post:
+      operationId: markNotificationsRead
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MarkReadRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Mark notifications as read
+      tags:
+        - notifications
+      x-access: user
+      x-requires-pro: false
+  /me/password:
+    put:
+      operationId: setPassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SetPasswordRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Set the password and revoke other sessions
+      tags:
+        - profile
+      x-access: user
+      x-requires-pro: false
+  /me/push-token:
+    put:
+      operationId: registerPushToken
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushTokenRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Register this phone for pushes until sign-out
+      tags:
+        - notifications
+      x-access: user
+      x-requires-pro: false
+  /teams:
+    get:
+      operationId: listTeams
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the caller's teams
+      tags:
+        - teams
+      x-access: user
+      x-requires-pro: false
+    post:
+      operationId: createTeam
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateTeamRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Team"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a team and open its first cycle
+      tags:
+        - teams
+      x-access: user
+      x-requires-pro: false
+  /teams/join:
+    post:
+      operationId: joinTeam
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/JoinTeamRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Team"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Join a team by invite code
+      tags:
+        - teams
+      x-access: user
+      x-requires-pro: false
+  /teams/{teamId}:
+    delete:
+      operationId: deleteTeam
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: The team's name, typed as confirmation.
+          explode: false
+          in: query
+          name: name
+          required: true
+          schema:
+            description: The team's name, typed as confirmation.
+            maxLength: 100
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete the team and all its data
+      tags:
+        - teams
+      x-access: admin
+      x-requires-pro: false
+    put:
+      operationId: updateTeam
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateTeamRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Team"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Change the name and restaurant type
+      tags:
+        - teams
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/invite-code:
+    post:
+      operationId: regenerateInviteCode
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Team"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Replace the invite code
+      tags:
+        - teams
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/leave:
+    post:
+      operationId: leaveTeam
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Leave the team
+      tags:
+        - teams
+      x-access: member
+      x-requires-pro: false
+  /teams/{teamId}/members:
+    get:
+      operationId: listMembers
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the active members
+      tags:
+        - members
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/members/{memberId}:
+    delete:
+      operationId: removeMember
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: regenerateInviteCode
+          schema:
+            type: boolean
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Remove a member
+      tags:
+        - members
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/members/{memberId}/role:
+    put:
+      operationId: setMemberRole
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SetRoleRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Change a member's role
+      tags:
+        - members
+      x-access: admin
+      x-requires-pro: false
