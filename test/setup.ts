@@ -1,5 +1,8 @@
+import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
+
+type NodeTimer = number & {unref(): number};
 
 setUpTests();
 configure({asyncUtilTimeout: 10_000});
@@ -8,3 +11,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The query cache's eviction timers run for days and must not keep Jest alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) =>
+    (setTimeout(callback, delay) as NodeTimer).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) =>
+    (setInterval(callback, delay) as NodeTimer).unref(),
+  clearInterval: timer => clearInterval(timer),
+});

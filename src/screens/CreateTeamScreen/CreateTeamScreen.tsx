@@ -1,5 +1,17 @@
-import {Screen, StackHeader} from '../../shared/ui';
+import {useTranslation} from 'react-i18next';
+import {CreateTeamForm} from '../../features/create-team';
+import {FormIntro, Screen, StackHeader} from '../../shared/ui';
 
 export function CreateTeamScreen() {
-  return <Screen header={<StackHeader />} />;
+  const {t} = useTranslation('teams');
+  return (
+    <Screen header={<StackHeader />}>
+      <FormIntro
+        icon="store-plus-outline"
+        title={t('create.title')}
+        message={t('create.message')}
+      />
+      <CreateTeamForm />
+    </Screen>
+  );
 }

@@ -1,0 +1,24 @@
+import type {Page} from '@playwright/test';
+import type {Account, Member} from '../support/accounts';
+import type {AppRoute} from '../../test/appRoute';
+
+/** What to show, once its data exists on the server. */
+export interface Scenario {
+  /** Omit it for a signed-out screen. */
+  account?: Account | Member;
+  route?: AppRoute;
+  /** Runs in English after the route opens, for example to open a sheet. */
+  interact?(page: Page): Promise<unknown>;
+}
+
+export interface ScreenDefinition {
+  /** Kebab-case, and unique within its area. */
+  name: string;
+  filled(): Promise<Scenario>;
+  empty?(): Promise<Scenario>;
+  /**
+   * Whether to derive the loading, error and offline states. The default is
+   * true for a signed-in scenario without `interact`.
+   */
+  loadsData?: boolean;
+}

@@ -1,0 +1,28 @@
+import {useLanguageSync, useSession} from '../entities/session';
+import {TeamProvider, useLostAccessRedirect} from '../entities/team';
+import {PasswordOfferSheet} from '../features/authenticate';
+import {useLinkNavigation} from '../features/open-link';
+import {RootNavigator} from './navigation';
+
+function LinkNavigation() {
+  useLinkNavigation();
+  return null;
+}
+
+/** Background work and app-wide sheets of a signed-in user, with or without a team. */
+function SignedInTasks() {
+  useLanguageSync();
+  useLostAccessRedirect();
+  return <PasswordOfferSheet />;
+}
+
+export function SessionContent() {
+  const {user} = useSession();
+  const navigator = (
+    <RootNavigator>
+      <LinkNavigation />
+      {user && <SignedInTasks />}
+    </RootNavigator>
+  );
+  return user ? <TeamProvider>{navigator}</TeamProvider> : navigator;
+}

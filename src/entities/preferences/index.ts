@@ -1,0 +1,3 @@
+export {usePreferences} from './hooks/usePreferences';
+export type {LanguagePreference} from './model/language';
+export {PreferencesProvider} from './ui/PreferencesProvider';

@@ -1,0 +1,10 @@
+export {useLanguageSync} from './hooks/useLanguageSync';
+export {
+  useCurrentUser,
+  useSession,
+  useSignOutHandler,
+} from './hooks/useSession';
+export {useUpdateProfile} from './hooks/useUpdateProfile';
+export type {User} from './model/types';
+export {buildUserStorageKey} from './model/userStorage';
+export {SessionProvider} from './ui/SessionProvider';

@@ -1,0 +1,176 @@
+import {
+  createApiClient,
+  TokenManager,
+  type ApiClient,
+  type ApiConnection,
+  type Schemas,
+} from '../../../shared/api';
+import type {Services} from '../../../shared/services';
+import type {SessionState, SignOutHandler, User} from './types';
+import {buildUserStorageKey, removeByPrefix, SessionCache} from './userStorage';
+
+const REFRESH_TOKEN_KEY = 'refreshToken';
+const USER_KEY = 'user';
+
+const discardingStorage = {
+  getItem: async () => null,
+  setItem: async () => {},
+  removeItem: async () => {},
+};
+
+type Storages = Pick<Services, 'secureStorage' | 'keyValueStorage'>;
+
+interface OpenSession {
+  userId: string;
+  tokens: TokenManager;
+  cache: SessionCache;
+}
+
+/** Starts, restores and ends the session. Its state is null until `restore` ends. */
+export class SessionStore {
+  private readonly anonymousApi: ApiClient;
+  private readonly listeners = new Set<() => void>();
+  private readonly signOutHandlers = new Set<SignOutHandler>();
+  private state: SessionState | null = null;
+  private session?: OpenSession;
+
+  constructor(
+    private readonly storages: Storages,
+    private readonly connection: ApiConnection,
+  ) {
+    this.anonymousApi = createApiClient(connection);
+  }
+
+  getState = () => this.state;
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  addSignOutHandler(handler: SignOutHandler) {
+    this.signOutHandlers.add(handler);
+    return () => void this.signOutHandlers.delete(handler);
+  }
+
+  /** Reopens the stored session without a network call. */
+  async restore() {
+    const [refreshToken, user] = await Promise.all([
+      // A keychain that was restored to another device cannot be decrypted.
+      this.storages.secureStorage.getItem(REFRESH_TOKEN_KEY).catch(() => null),
+      this.storages.keyValueStorage.getItem(USER_KEY),
+    ]);
+    if (refreshToken && user) {
+      this.open({refreshToken, user: JSON.parse(user)});
+    } else {
+      this.showSignedOut();
+    }
+  }
+
+  signIn = async (session: Schemas['Session']) => {
+    await this.signOut();
+    await this.storages.secureStorage.setItem(
+      REFRESH_TOKEN_KEY,
+      session.refreshToken,
+    );
+    await this.saveUser(session.user);
+    this.open(session);
+  };
+
+  /** Ends the session on the device, whether or not the server is reachable. */
+  signOut = async () => {
+    const refreshToken = await this.close();
+    if (refreshToken) {
+      this.anonymousApi
+        .post('/auth/logout', {body: {refreshToken}})
+        // The token is already erased here, and it expires on the server.
+        .catch(() => {});
+    }
+  };
+
+  deleteAccount = async () => {
+    const {session, state, storages} = this;
+    if (session && state) {
+      await state.api.delete('/me');
+      await session.tokens.close();
+      await this.close();
+      const prefix = buildUserStorageKey(session.userId, '');
+      await removeByPrefix(storages.keyValueStorage, prefix);
+    }
+  };
+
+  updateUser = async (user: User) => {
+    if (this.state && this.session?.userId === user.id) {
+      this.setState({...this.state, user});
+      await this.saveUser(user);
+    }
+  };
+
+  private open(
+    session: Partial<Schemas['Session']> & {user: User; refreshToken: string},
+  ) {
+    const {user, passwordRevoked = false} = session;
+    const cache = new SessionCache(this.storages.keyValueStorage, user.id);
+    const tokens = new TokenManager({
+      accessToken: session.accessToken,
+      refreshToken: session.refreshToken,
+      rotateTokens: refreshToken => this.rotateTokens(refreshToken),
+      onUnauthorized: () => void this.close(),
+    });
+    const api = createApiClient(this.connection, tokens);
+    this.session = {userId: user.id, tokens, cache};
+    this.setState({user, api, cache, isPasswordRevoked: passwordRevoked});
+  }
+
+  /** Returns the last refresh token of the session, if one was open. */
+  private async close() {
+    const {session, storages} = this;
+    if (!session) {
+      return undefined;
+    }
+    this.session = undefined;
+    await Promise.allSettled(
+      [...this.signOutHandlers].map(async handler => handler()),
+    );
+    const refreshToken = await session.tokens.close();
+    await Promise.all([
+      storages.secureStorage.removeItem(REFRESH_TOKEN_KEY),
+      storages.keyValueStorage.removeItem(USER_KEY),
+      session.cache.destroy(),
+    ]).finally(() => this.showSignedOut());
+    return refreshToken;
+  }
+
+  private async rotateTokens(refreshToken: string) {
+    const session = await this.anonymousApi.post('/auth/refresh', {
+      body: {refreshToken},
+    });
+    await this.storages.secureStorage.setItem(
+      REFRESH_TOKEN_KEY,
+      session.refreshToken,
+    );
+    await this.updateUser(session.user);
+    return session;
+  }
+
+  private saveUser(user: User) {
+    return this.storages.keyValueStorage.setItem(
+      USER_KEY,
+      JSON.stringify(user),
+    );
+  }
+
+  private showSignedOut() {
+    this.setState({
+      user: null,
+      api: this.anonymousApi,
+      cache: discardingStorage,
+      isPasswordRevoked: false,
+    });
+  }
+
+  private setState(state: SessionState) {
+    this.state = state;
+    this.listeners.forEach(listener => listener());
+  }
+}

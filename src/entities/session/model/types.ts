@@ -1,0 +1,16 @@
+import type {ApiClient, Schemas} from '../../../shared/api';
+import type {SecureStorage} from '../../../shared/services';
+
+export type User = Schemas['User'];
+
+export type SignOutHandler = () => unknown;
+
+export interface SessionState {
+  user: User | null;
+  /** Bound to one session, so a call never goes out with another user's token. */
+  api: ApiClient;
+  /** Storage that is cleared when the session ends. */
+  cache: SecureStorage;
+  /** True when signing in removed the account's earlier password. */
+  isPasswordRevoked: boolean;
+}

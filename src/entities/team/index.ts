@@ -1,0 +1,9 @@
+export {useActiveTeam, useTeamSelection} from './hooks/useActiveTeam';
+export {useLostAccessRedirect} from './hooks/useLostAccessRedirect';
+export {useOpenTeam} from './hooks/useOpenTeam';
+export {useTeams} from './hooks/useTeams';
+export {restaurantTypeIcons} from './model/restaurantTypes';
+export type {Team} from './model/types';
+export {RestaurantTypeField} from './ui/RestaurantTypeField';
+export {TeamHeader} from './ui/TeamHeader';
+export {TeamProvider} from './ui/TeamProvider';

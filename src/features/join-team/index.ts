@@ -1,0 +1,1 @@
+export {JoinTeamForm} from './ui/JoinTeamForm';

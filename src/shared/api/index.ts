@@ -1,0 +1,18 @@
+export {ApiError, hasStatus} from './ApiError';
+export {applyFieldErrors} from './applyFieldErrors';
+export {createApiClient, type ApiClient, type ApiConnection} from './client';
+export {createSubmitHandler} from './createSubmitHandler';
+export {limits} from './limits.generated';
+export type {Schemas} from './operations';
+export {
+  buildTeamKey,
+  buildUserKey,
+  invalidateTeamResources,
+  removeOtherTeams,
+  teamListKey,
+  type LiveResource,
+} from './queryKeys';
+export {QueryProvider} from './QueryProvider';
+export {TokenManager} from './TokenManager';
+export {ApiContext, useApi} from './useApi';
+export {useDeviceStateSync} from './useDeviceStateSync';
