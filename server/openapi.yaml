@@ -1,5 +1,107 @@
 components:
   schemas:
+    AttemptAnswer:
+      additionalProperties: false
+      properties:
+        answeredAt:
+          format: date-time
+          type: string
+        durationMs:
+          description: How long the card waited. Clamped to between 300 and 60,000.
+          format: int64
+          minimum: 0
+          type: integer
+        given:
+          type: boolean
+        questionId:
+          format: uuid
+          type: string
+        revision:
+          format: int64
+          maximum: 2147483647
+          minimum: 1
+          type: integer
+      required:
+        - questionId
+        - revision
+        - given
+        - answeredAt
+        - durationMs
+      type: object
+    AttemptQuiz:
+      additionalProperties: false
+      properties:
+        id:
+          format: uuid
+          type: string
+        version:
+          format: int64
+          maximum: 2147483647
+          minimum: 1
+          type: integer
+      required:
+        - id
+        - version
+      type: object
+    AttemptResult:
+      additionalProperties: false
+      properties:
+        answerCount:
+          format: int64
+          type: integer
+        correctCount:
+          format: int64
+          type: integer
+        durationMs:
+          format: int64
+          type: integer
+        kind:
+          description: Only a counted attempt changes the leaderboard.
+          enum:
+            - counted
+            - practice
+            - late
+            - review
+          type: string
+        rankAfter:
+          description: Absent unless the attempt is counted and the member is ranked.
+          format: int64
+          type: integer
+        rankBefore:
+          description: Absent unless the attempt is counted and the member was ranked.
+          format: int64
+          type: integer
+      required:
+        - kind
+        - correctCount
+        - answerCount
+        - durationMs
+      type: object
+    Card:
+      additionalProperties: false
+      properties:
+        answer:
+          type: boolean
+        explanation:
+          type: string
+        questionId:
+          format: uuid
+          type: string
+        revision:
+          format: int64
+          type: integer
+        statement:
+          type: string
+        topicName:
+          type: string
+      required:
+        - questionId
+        - revision
+        - statement
+        - answer
+        - explanation
+        - topicName
+      type: object
     ConfirmEmailRequest:
       additionalProperties: false
       properties:
@@ -36,6 +138,69 @@ components:
         - name
         - restaurantType
       type: object
+    CycleProgress:
+      additionalProperties: false
+      properties:
+        accuracyGoal:
+          format: int64
+          type: integer
+        answerCount:
+          format: int64
+          type: integer
+        completedCount:
+          format: int64
+          type: integer
+        correctCount:
+          format: int64
+          type: integer
+        isGoalMet:
+          type: boolean
+        isResting:
+          type: boolean
+        rank:
+          format: int64
+          type: integer
+        requiredCount:
+          format: int64
+          type: integer
+        streak:
+          description: Consecutive cycles with the goal met.
+          format: int64
+          type: integer
+      required:
+        - completedCount
+        - requiredCount
+        - correctCount
+        - answerCount
+        - accuracyGoal
+        - isGoalMet
+        - isResting
+        - streak
+      type: object
+    DueQuiz:
+      additionalProperties: false
+      properties:
+        cards:
+          items:
+            $ref: "#/components/schemas/Card"
+          type: array
+        id:
+          format: uuid
+          type: string
+        score:
+          $ref: "#/components/schemas/QuizScore"
+          description: The member's counted attempt, if any.
+        title:
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - id
+        - version
+        - title
+        - cards
+      type: object
     ErrorBody:
       additionalProperties: false
       properties:
@@ -63,6 +228,26 @@ components:
       required:
         - field
         - code
+      type: object
+    HomeCycle:
+      additionalProperties: false
+      properties:
+        endsAt:
+          format: date-time
+          type: string
+        id:
+          format: uuid
+          type: string
+        length:
+          enum:
+            - daily
+            - weekly
+            - fortnightly
+          type: string
+      required:
+        - id
+        - length
+        - endsAt
       type: object
     JoinTeamRequest:
       additionalProperties: false
@@ -261,6 +446,44 @@ components:
       required:
         - token
       type: object
+    QuizCards:
+      additionalProperties: false
+      properties:
+        cards:
+          items:
+            $ref: "#/components/schemas/Card"
+          type: array
+        id:
+          format: uuid
+          type: string
+        title:
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - id
+        - version
+        - title
+        - cards
+      type: object
+    QuizScore:
+      additionalProperties: false
+      properties:
+        answerCount:
+          format: int64
+          type: integer
+        correctCount:
+          format: int64
+          type: integer
+        durationMs:
+          format: int64
+          type: integer
+      required:
+        - correctCount
+        - answerCount
+        - durationMs
+      type: object
     RedeemCodeRequest:
       additionalProperties: false
       properties:
@@ -284,6 +507,20 @@ components:
           type: string
       required:
         - refreshToken
+      type: object
+    ReviewDeck:
+      additionalProperties: false
+      properties:
+        cards:
+          items:
+            $ref: "#/components/schemas/Card"
+          type: array
+        learningCount:
+          format: int64
+          type: integer
+      required:
+        - cards
+        - learningCount
       type: object
     Session:
       additionalProperties: false
@@ -347,6 +584,63 @@ components:
         - displayName
         - email
         - password
+      type: object
+    StaffHome:
+      additionalProperties: false
+      properties:
+        cycle:
+          $ref: "#/components/schemas/HomeCycle"
+        progress:
+          $ref: "#/components/schemas/CycleProgress"
+        quizzes:
+          items:
+            $ref: "#/components/schemas/DueQuiz"
+          type: array
+        review:
+          $ref: "#/components/schemas/ReviewDeck"
+        wonCycleId:
+          description: Present when the member won the previous cycle.
+          format: uuid
+          type: string
+      required:
+        - cycle
+        - progress
+        - quizzes
+        - review
+      type: object
+    SubmitAttemptRequest:
+      additionalProperties: false
+      properties:
+        answers:
+          description: In the order given.
+          items:
+            $ref: "#/components/schemas/AttemptAnswer"
+          maxItems: 10
+          minItems: 1
+          type: array
+        clientId:
+          description: Generated by the phone. A resend returns the original result.
+          format: uuid
+          type: string
+        cycleId:
+          description: The cycle that was open when the cards were downloaded.
+          format: uuid
+          type: string
+        quiz:
+          $ref: "#/components/schemas/AttemptQuiz"
+          description: Absent for a review deck.
+        startedAt:
+          format: date-time
+          type: string
+        teamId:
+          format: uuid
+          type: string
+      required:
+        - teamId
+        - clientId
+        - cycleId
+        - startedAt
+        - answers
       type: object
     Team:
       additionalProperties: false
@@ -503,6 +797,35 @@ info:
   version: 1.0.0
 openapi: 3.1.0
 paths:
+  /attempts:
+    post:
+      operationId: submitAttempt
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SubmitAttemptRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AttemptResult"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Grade and store an attempt
+      tags:
+        - attempts
+      x-access: user
+      x-requires-pro: false
   /auth/login:
     post:
       operationId: logIn
@@ -1049,6 +1372,36 @@ paths:
         - teams
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/home:
+    get:
+      operationId: getStaffHome
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffHome"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the due quizzes, progress and review deck
+      tags:
+        - home
+      x-access: member
+      x-requires-pro: false
   /teams/{teamId}/invite-code:
     post:
       operationId: regenerateInviteCode
@@ -1208,5 +1561,41 @@ paths:
       summary: Change a member's role
       tags:
         - members
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/quizzes/{quizId}/preview:
+    get:
+      operationId: previewQuiz
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: quizId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuizCards"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a quiz's cards as staff see them
+      tags:
+        - home
       x-access: admin
       x-requires-pro: false

@@ -19,6 +19,9 @@ CREATE TABLE attempts (
     UNIQUE (membership_id, client_id)
 );
 CREATE UNIQUE INDEX attempts_counted_index ON attempts (cycle_id, membership_id, quiz_id) WHERE kind = 'counted';
+-- Deleting a team checks both foreign keys for each of its cycles and quizzes.
+CREATE INDEX attempts_cycle_index ON attempts (cycle_id, membership_id);
+CREATE INDEX attempts_quiz_index ON attempts (quiz_id);
 
 CREATE TABLE answer_records (
     attempt_id  uuid NOT NULL REFERENCES attempts ON DELETE CASCADE,

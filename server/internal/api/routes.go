@@ -2,7 +2,9 @@ package api
 
 import (
 	"truebite.app/server/internal/account"
+	"truebite.app/server/internal/attempt"
 	"truebite.app/server/internal/cycle"
+	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/notification"
 	"truebite.app/server/internal/realtime"
 	"truebite.app/server/internal/team"
@@ -16,6 +18,8 @@ type Services struct {
 	Teams         *team.Service
 	Notifications *notification.Service
 	Cycles        *cycle.Service
+	Attempts      *attempt.Service
+	Home          *home.Service
 }
 
 func (r *router) registerRoutes() {
@@ -24,4 +28,6 @@ func (r *router) registerRoutes() {
 	r.withTag("teams").registerTeamRoutes()
 	r.withTag("members").registerMemberRoutes()
 	r.withTag("notifications").registerNotificationRoutes()
+	r.withTag("attempts").registerAttemptRoutes()
+	r.withTag("home").registerHomeRoutes()
 }

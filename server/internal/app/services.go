@@ -3,7 +3,9 @@ package app
 import (
 	"truebite.app/server/internal/account"
 	"truebite.app/server/internal/api"
+	"truebite.app/server/internal/attempt"
 	"truebite.app/server/internal/cycle"
+	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/infra"
 	"truebite.app/server/internal/notification"
 	"truebite.app/server/internal/ratelimit"
@@ -18,5 +20,7 @@ func buildServices(resources infra.Resources, deps Dependencies) api.Services {
 	s.Cycles = cycle.NewService(resources, s.Notifications)
 	s.Teams = team.NewService(resources, limiter, s.Cycles, s.Notifications)
 	s.Accounts = account.NewService(resources, deps.Config, limiter, deps.Mailer, s.Teams)
+	s.Attempts = attempt.NewService(resources)
+	s.Home = home.NewService(resources)
 	return s
 }
