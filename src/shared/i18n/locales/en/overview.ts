@@ -58,7 +58,6 @@ export const overview = {
   briefing: {
     title: 'Pre-shift briefing',
     position: 'Most missed lately · {{position}} of {{total}}',
-    previous: 'Previous question',
     next: 'Next question',
     shareHeading: '{{teamName}}: pre-shift briefing',
     shareItem: '{{position}}. True or false? {{statement}}',

@@ -74,12 +74,18 @@ export const common: typeof english = {
     network_error:
       'No se pudo conectar con Truebite. Revisa tu conexión e inténtalo de nuevo.',
     timeout: 'Tardó demasiado. Inténtalo de nuevo.',
-    unauthorized: 'Tu sesión terminó. Inicia sesión de nuevo.',
-    forbidden: 'No tienes acceso a esto.',
+    unauthenticated: 'Tu sesión terminó. Inicia sesión de nuevo.',
+    admin_required: 'Solo un administrador del equipo puede hacer eso.',
     not_found: 'Esto ya no está disponible.',
     rate_limited:
       'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
-    validation_failed: 'Revisa lo que escribiste e inténtalo de nuevo.',
+    invalid_request: 'Revisa lo que escribiste e inténtalo de nuevo.',
+    pro_required: 'Esto es parte de Truebite Pro.',
+    request_too_large: 'Es demasiado grande para enviarlo.',
+    conflict:
+      'Alguien más acaba de cambiar esto. Actualiza e inténtalo de nuevo.',
+    unavailable: 'Truebite no está disponible ahora. Inténtalo en un momento.',
+    internal_error: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
     required: 'Completa este campo.',
     too_long: 'Es demasiado largo.',
     too_long_limit: 'Usa {{limit}} caracteres o menos.',

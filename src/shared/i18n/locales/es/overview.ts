@@ -62,7 +62,6 @@ export const overview: typeof english = {
   briefing: {
     title: 'Charla antes del turno',
     position: 'Las más falladas · {{position}} de {{total}}',
-    previous: 'Pregunta anterior',
     next: 'Pregunta siguiente',
     shareHeading: '{{teamName}}: charla antes del turno',
     shareItem: '{{position}}. ¿Verdadero o falso? {{statement}}',

@@ -1,0 +1,33 @@
+import {screen, userEvent} from '@testing-library/react-native';
+import {renderUi} from '../../../../test/renderUi';
+import {Button} from '../controls/Button';
+import {useSnackbar} from './SnackbarProvider';
+
+function Triggers({onUndo}: {onUndo: () => void}) {
+  const {showMessage, showError} = useSnackbar();
+  return (
+    <>
+      <Button
+        label="Delete"
+        onPress={() => showMessage('Deleted', {label: 'Undo', onPress: onUndo})}
+      />
+      <Button label="Fail" onPress={() => showError({code: 'not_found'})} />
+    </>
+  );
+}
+
+test('runs the action of a message', async () => {
+  const onUndo = jest.fn();
+  await renderUi(<Triggers onUndo={onUndo} />);
+  await userEvent.press(screen.getByText('Delete'));
+  await userEvent.press(await screen.findByText('Undo'));
+  expect(onUndo).toHaveBeenCalledTimes(1);
+});
+
+test('shows an error as a translated sentence', async () => {
+  await renderUi(<Triggers onUndo={jest.fn()} />);
+  await userEvent.press(screen.getByText('Fail'));
+  expect(
+    await screen.findByText('This is no longer available.'),
+  ).toBeOnTheScreen();
+});
