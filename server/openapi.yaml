@@ -201,6 +201,18 @@ components:
         - title
         - cards
       type: object
+    Entitlement:
+      additionalProperties: false
+      properties:
+        expiresAt:
+          description: In the past after a lapse; absent when the team never had Pro.
+          format: date-time
+          type: string
+        pro:
+          type: boolean
+      required:
+        - pro
+      type: object
     ErrorBody:
       additionalProperties: false
       properties:
@@ -498,6 +510,16 @@ components:
       required:
         - email
         - code
+      type: object
+    RedeemReceiptRequest:
+      additionalProperties: false
+      properties:
+        receipt:
+          maxLength: 1000
+          minLength: 1
+          type: string
+      required:
+        - receipt
       type: object
     RefreshRequest:
       additionalProperties: false
@@ -1372,6 +1394,36 @@ paths:
         - teams
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/entitlement:
+    get:
+      operationId: getEntitlement
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Entitlement"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the team's subscription
+      tags:
+        - billing
+      x-access: admin
+      x-requires-pro: false
   /teams/{teamId}/home:
     get:
       operationId: getStaffHome
@@ -1597,5 +1649,41 @@ paths:
       summary: Get a quiz's cards as staff see them
       tags:
         - home
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/receipts:
+    post:
+      operationId: redeemReceipt
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RedeemReceiptRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Entitlement"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Store the entitlement of a signed receipt
+      tags:
+        - billing
       x-access: admin
       x-requires-pro: false

@@ -54,6 +54,7 @@ func run(ctx context.Context, shouldReset bool) (err error) {
 	defer func() { err = errors.Join(err, service.Close()) }()
 
 	controls.registerRoutes(service)
+	registerBillingRoutes(service.HTTP, service.Services.Billing, deps.Config.ReceiptSecret)
 	return service.ListenAndServe(ctx)
 }
 

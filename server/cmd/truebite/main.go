@@ -8,6 +8,7 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"truebite.app/server/internal/api"
 	"truebite.app/server/internal/database"
@@ -15,9 +16,10 @@ import (
 
 const usage = `usage: truebite COMMAND
 
-  serve     apply pending migrations and run the server
-  migrate   apply pending migrations to DATABASE_URL
-  openapi   print the API description`
+  serve           apply pending migrations and run the server
+  migrate         apply pending migrations to DATABASE_URL
+  openapi         print the API description
+  issue-receipt   print a Pro activation code: -team ID [-days 365]`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -40,6 +42,8 @@ func runCommand(ctx context.Context, arguments []string) error {
 		return migrate(ctx)
 	case "openapi":
 		return printOpenAPI()
+	case "issue-receipt":
+		return issueReceipt(os.Stdout, arguments[1:], os.Getenv("RECEIPT_SECRET"), time.Now())
 	default:
 		return errors.New(usage)
 	}

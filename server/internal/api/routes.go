@@ -3,6 +3,7 @@ package api
 import (
 	"truebite.app/server/internal/account"
 	"truebite.app/server/internal/attempt"
+	"truebite.app/server/internal/billing"
 	"truebite.app/server/internal/cycle"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/notification"
@@ -17,6 +18,7 @@ type Services struct {
 	Accounts      *account.Service
 	Teams         *team.Service
 	Notifications *notification.Service
+	Billing       *billing.Service
 	Cycles        *cycle.Service
 	Attempts      *attempt.Service
 	Home          *home.Service
@@ -28,6 +30,7 @@ func (r *router) registerRoutes() {
 	r.withTag("teams").registerTeamRoutes()
 	r.withTag("members").registerMemberRoutes()
 	r.withTag("notifications").registerNotificationRoutes()
+	r.withTag("billing").registerBillingRoutes()
 	r.withTag("attempts").registerAttemptRoutes()
 	r.withTag("home").registerHomeRoutes()
 }

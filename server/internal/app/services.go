@@ -4,6 +4,7 @@ import (
 	"truebite.app/server/internal/account"
 	"truebite.app/server/internal/api"
 	"truebite.app/server/internal/attempt"
+	"truebite.app/server/internal/billing"
 	"truebite.app/server/internal/cycle"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/infra"
@@ -17,6 +18,7 @@ func buildServices(resources infra.Resources, deps Dependencies) api.Services {
 	limiter := ratelimit.NewLimiter(resources)
 	s := api.Services{PublicURL: deps.Config.PublicURL, Hub: realtime.NewHub()}
 	s.Notifications = notification.NewService(resources, deps.NewPushSender(resources.Events))
+	s.Billing = billing.NewService(resources, deps.Config.ReceiptSecret)
 	s.Cycles = cycle.NewService(resources, s.Notifications)
 	s.Teams = team.NewService(resources, limiter, s.Cycles, s.Notifications)
 	s.Accounts = account.NewService(resources, deps.Config, limiter, deps.Mailer, s.Teams)
