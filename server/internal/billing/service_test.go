@@ -158,7 +158,13 @@ func TestLapseTurnsAutopilotOffOnlyAfterTheExpiry(t *testing.T) {
 func TestUpgradeReachesConnectedPhones(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
-	socket, err := f.team.Admin.DialSocket()
+	staff := f.server.CreateUser("Ana")
+	// Joining closes the user's sockets, so the test waits for that before it connects.
+	socket, err := staff.DialSocket()
+	require.NoError(t, err)
+	staff.Post("/teams/join", apitest.Object{"code": f.team.InviteCode}).RequireOK()
+	socket.RequireClosed()
+	socket, err = staff.DialSocket()
 	require.NoError(t, err)
 
 	f.redeem(f.signReceipt(receiptSecret, day)).RequireOK()
