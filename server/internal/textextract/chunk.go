@@ -31,11 +31,12 @@ type Chunk struct {
 }
 
 // SplitChunks groups blocks into passages that never cross a page. A section is split only
-// if it exceeds MaxChunkWords, and short sections are merged.
+// if it exceeds MaxChunkWords, and short sections are merged. A continued table repeats its header.
 func SplitChunks(blocks []Block) []Chunk {
 	var chunks []Chunk
 	var headings []Block
 	var lines []string
+	var tableHeader string
 	page, wordCount := 0, 0
 	endChunk := func() {
 		if len(lines) > 0 {
@@ -45,6 +46,9 @@ func SplitChunks(blocks []Block) []Chunk {
 	}
 
 	for index, block := range blocks {
+		if !block.IsTableRow || block.IsTableHeader {
+			tableHeader = ""
+		}
 		if opensSection(block, blocks[index+1:]) {
 			endChunk()
 			headings = slices.DeleteFunc(headings, func(heading Block) bool { return heading.HeadingLevel >= block.HeadingLevel })
@@ -56,7 +60,13 @@ func SplitChunks(blocks []Block) []Chunk {
 			if block.Page != page || wordCount+lineWordCount > MaxChunkWords {
 				endChunk()
 			}
+			if len(lines) == 0 && tableHeader != "" {
+				lines, wordCount = []string{tableHeader}, countWords(tableHeader)
+			}
 			lines, page, wordCount = append(lines, line), block.Page, wordCount+lineWordCount
+		}
+		if block.IsTableHeader && len(block.Text) <= maxHeadingBytes {
+			tableHeader = block.Text
 		}
 	}
 	endChunk()
@@ -82,15 +92,15 @@ func formatHeadingPath(headings []Block) string {
 
 // splitBlock cuts a block that is too long for one chunk, after a sentence where it can.
 func splitBlock(block Block) []string {
-	wordLimit := MaxChunkWords
-	if block.IsTableRow {
-		wordLimit = maxRowWords
+	words := splitWords(block.Text)
+	if block.IsTableRow && len(words) <= maxRowWords {
+		return []string{block.Text}
 	}
 	var parts []string
-	for words := splitWords(block.Text); len(words) > 0; {
+	for len(words) > 0 {
 		endIndex := len(words)
-		if endIndex > wordLimit {
-			endIndex = findSentenceEnd(words[:wordLimit])
+		if endIndex > MaxChunkWords {
+			endIndex = findSentenceEnd(words[:MaxChunkWords])
 		}
 		parts, words = append(parts, strings.Join(words[:endIndex], " ")), words[endIndex:]
 	}

@@ -63,6 +63,21 @@ func TestSplitChunksKeepsLongTableRowTogether(t *testing.T) {
 	assert.Equal(t, []textextract.Chunk{{Text: row}}, chunks)
 }
 
+func TestSplitChunksRepeatsHeaderOfContinuedTable(t *testing.T) {
+	chunks := textextract.SplitChunks([]textextract.Block{
+		{Text: "Dish\tAllergens", Page: 1, IsTableRow: true, IsTableHeader: true},
+		{Text: "Caesar\tFish", Page: 1, IsTableRow: true},
+		{Text: "Chowder\tMilk", Page: 2, IsTableRow: true},
+		{Text: "Ask the chef.", Page: 3},
+	})
+
+	assert.Equal(t, []textextract.Chunk{
+		{Page: 1, Text: "Dish\tAllergens\nCaesar\tFish"},
+		{Page: 2, Text: "Dish\tAllergens\nChowder\tMilk"},
+		{Page: 3, Text: "Ask the chef."},
+	}, chunks)
+}
+
 func TestSplitChunksKeepsHeadingWithoutContentAsText(t *testing.T) {
 	chunks := textextract.SplitChunks([]textextract.Block{{Text: "Lock the door at 11", HeadingLevel: 1}})
 
