@@ -1,5 +1,87 @@
 components:
   schemas:
+    AskAssistantRequest:
+      additionalProperties: false
+      properties:
+        question:
+          maxLength: 500
+          minLength: 1
+          type: string
+      required:
+        - question
+      type: object
+    AssistantMessage:
+      additionalProperties: false
+      properties:
+        answer:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        question:
+          type: string
+        source:
+          $ref: "#/components/schemas/AssistantSource"
+          description: Absent when the answer is the not-covered reply.
+      required:
+        - id
+        - question
+        - answer
+        - createdAt
+      type: object
+    AssistantMessagePage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/AssistantMessage"
+          type: array
+        nextCursor:
+          format: int64
+          type: integer
+      required:
+        - items
+      type: object
+    AssistantSource:
+      additionalProperties: false
+      properties:
+        documentId:
+          description: Absent once the document is deleted.
+          type: string
+        excerpt:
+          type: string
+        fileName:
+          type: string
+        page:
+          format: int64
+          type: integer
+      required:
+        - fileName
+        - excerpt
+      type: object
+    AssistantStatus:
+      additionalProperties: false
+      properties:
+        hasDocuments:
+          type: boolean
+        isConfigured:
+          description: False when the server has no text model.
+          type: boolean
+        nextQuestionAt:
+          description: Present while remainingCount is 0.
+          format: date-time
+          type: string
+        remainingCount:
+          description: Questions left of the 30 in any 24 hours.
+          format: int64
+          type: integer
+      required:
+        - isConfigured
+        - hasDocuments
+        - remainingCount
+      type: object
     AttemptAnswer:
       additionalProperties: false
       properties:
@@ -240,6 +322,53 @@ components:
       required:
         - field
         - code
+      type: object
+    Gap:
+      additionalProperties: false
+      properties:
+        askCount:
+          format: int64
+          type: integer
+        documentName:
+          description: The file name of the linked document.
+          type: string
+        id:
+          type: string
+        lastAskedAt:
+          format: date-time
+          type: string
+        question:
+          type: string
+        reason:
+          enum:
+            - not_covered
+            - model_unavailable
+          type: string
+        status:
+          enum:
+            - open
+            - resolved
+          type: string
+      required:
+        - id
+        - question
+        - status
+        - reason
+        - askCount
+        - lastAskedAt
+      type: object
+    GapPage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Gap"
+          type: array
+        nextCursor:
+          format: int64
+          type: integer
+      required:
+        - items
       type: object
     HomeCycle:
       additionalProperties: false
@@ -529,6 +658,12 @@ components:
           type: string
       required:
         - refreshToken
+      type: object
+    ResolveGapRequest:
+      additionalProperties: false
+      properties:
+        documentId:
+          type: string
       type: object
     ReviewDeck:
       additionalProperties: false
@@ -1394,6 +1529,108 @@ paths:
         - teams
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/assistant:
+    get:
+      operationId: getAssistantStatus
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssistantStatus"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the assistant's status and the caller's quota
+      tags:
+        - assistant
+      x-access: member
+      x-requires-pro: true
+  /teams/{teamId}/assistant/messages:
+    get:
+      operationId: listAssistantMessages
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: cursor
+          schema:
+            format: int64
+            minimum: 0
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssistantMessagePage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the caller's questions and replies
+      tags:
+        - assistant
+      x-access: member
+      x-requires-pro: true
+    post:
+      operationId: askAssistant
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AskAssistantRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssistantMessage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Ask the assistant a question
+      tags:
+        - assistant
+      x-access: member
+      x-requires-pro: true
   /teams/{teamId}/entitlement:
     get:
       operationId: getEntitlement
@@ -1424,6 +1661,89 @@ paths:
         - billing
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/gaps:
+    get:
+      operationId: listGaps
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: status
+          schema:
+            default: open
+            enum:
+              - open
+              - resolved
+            type: string
+        - explode: false
+          in: query
+          name: cursor
+          schema:
+            format: int64
+            minimum: 0
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GapPage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List unanswered questions
+      tags:
+        - gaps
+      x-access: admin
+      x-requires-pro: true
+  /teams/{teamId}/gaps/{gapId}/resolve:
+    post:
+      operationId: resolveGap
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: gapId
+          required: true
+          schema:
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ResolveGapRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Resolve a gap and notify those who asked
+      tags:
+        - gaps
+      x-access: admin
+      x-requires-pro: true
   /teams/{teamId}/home:
     get:
       operationId: getStaffHome

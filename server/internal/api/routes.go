@@ -2,6 +2,7 @@ package api
 
 import (
 	"truebite.app/server/internal/account"
+	"truebite.app/server/internal/assistant"
 	"truebite.app/server/internal/attempt"
 	"truebite.app/server/internal/billing"
 	"truebite.app/server/internal/cycle"
@@ -22,6 +23,7 @@ type Services struct {
 	Cycles        *cycle.Service
 	Attempts      *attempt.Service
 	Home          *home.Service
+	Assistant     *assistant.Service
 }
 
 func (r *router) registerRoutes() {
@@ -33,4 +35,6 @@ func (r *router) registerRoutes() {
 	r.withTag("billing").registerBillingRoutes()
 	r.withTag("attempts").registerAttemptRoutes()
 	r.withTag("home").registerHomeRoutes()
+	r.withTag("assistant").registerAssistantRoutes()
+	r.withTag("gaps").registerGapRoutes()
 }

@@ -3,6 +3,7 @@ package app
 import (
 	"truebite.app/server/internal/account"
 	"truebite.app/server/internal/api"
+	"truebite.app/server/internal/assistant"
 	"truebite.app/server/internal/attempt"
 	"truebite.app/server/internal/billing"
 	"truebite.app/server/internal/cycle"
@@ -24,5 +25,6 @@ func buildServices(resources infra.Resources, deps Dependencies) api.Services {
 	s.Accounts = account.NewService(resources, deps.Config, limiter, deps.Mailer, s.Teams)
 	s.Attempts = attempt.NewService(resources)
 	s.Home = home.NewService(resources)
+	s.Assistant = assistant.NewService(resources, deps.TextModel, s.Notifications)
 	return s
 }

@@ -27,12 +27,21 @@ func SearchChunks(db *gorm.DB, teamID uuid.UUID, question string) ([]Result, err
 	if err != nil {
 		return nil, err
 	}
-	var chunkCount int
-	if err := selectReadyDocuments(db, teamID).Select("coalesce(sum(chunk_count), 0)").Scan(&chunkCount).Error; err != nil {
-		return nil, fmt.Errorf("count chunks: %w", err)
+	chunkCount, err := CountChunks(db, teamID)
+	if err != nil {
+		return nil, err
 	}
 	ranked := rankChunks(terms, index, chunkCount)
 	return loadResults(db, teamID, ranked[:min(len(ranked), maxResultCount)])
+}
+
+// CountChunks returns the number of chunks in the team's ready documents.
+func CountChunks(db *gorm.DB, teamID uuid.UUID) (int, error) {
+	var chunkCount int
+	if err := selectReadyDocuments(db, teamID).Select("coalesce(sum(chunk_count), 0)").Scan(&chunkCount).Error; err != nil {
+		return 0, fmt.Errorf("count chunks: %w", err)
+	}
+	return chunkCount, nil
 }
 
 // analyzeQuestion returns the terms of question, with typos corrected, and their postings.

@@ -5,6 +5,8 @@ package textmodel
 import (
 	"context"
 	"errors"
+
+	"truebite.app/server/internal/apperror"
 )
 
 // TextModel writes text from passages of a team's documents. Its output is
@@ -20,6 +22,8 @@ type TextModel interface {
 }
 
 var (
+	// ErrNotConfigured is the error that services report to clients when their TextModel is nil.
+	ErrNotConfigured = apperror.New(apperror.KindConflict, "model_not_configured", "TEXT_MODEL_URL is not set")
 	// ErrUnavailable means that the model server failed, throttled or timed out.
 	ErrUnavailable = errors.New("text model unavailable")
 	// ErrRefused means that the model declined the request.
