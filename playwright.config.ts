@@ -46,7 +46,7 @@ export default defineConfig({
     },
     {
       name: 'preview',
-      command: `npx vite build && npx vite preview --port ${PREVIEW_PORT}`,
+      command: `npx vite build --logLevel error && npx vite preview --port ${PREVIEW_PORT}`,
       env: {VITE_API_URL: API_URL},
       url: PREVIEW_URL,
       timeout: 300_000,

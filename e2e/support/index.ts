@@ -1,3 +1,4 @@
 export * from './accounts';
 export * from './app';
 export * from './devServer';
+export * from './interactions';

@@ -4,7 +4,7 @@ import type {Schemas} from './operations';
 export type FieldError = Schemas['FieldError'];
 
 /**
- * A failed API call. `code` is the server's error code, or `network`,
+ * A failed API call. `code` is the server's error code, or `network_error`,
  * `timeout` or `canceled` when no response arrived and `status` is undefined.
  */
 export class ApiError extends Error {
@@ -29,7 +29,7 @@ export function toApiError(error: unknown): unknown {
   }
   if (!error.response) {
     return new ApiError(
-      error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network',
+      error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error',
     );
   }
   const {status, data} = error.response;

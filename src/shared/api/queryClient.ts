@@ -9,7 +9,7 @@ const RETRY_DELAY_MS = 500;
 /** A timeout is not retried, because the user has already waited for it. */
 function shouldRetry(failureCount: number, error: unknown): boolean {
   const isNetworkFailure =
-    error instanceof ApiError && error.code === 'network';
+    error instanceof ApiError && error.code === 'network_error';
   return (
     failureCount === 0 && (isNetworkFailure || hasStatus(error, 502, 503, 504))
   );

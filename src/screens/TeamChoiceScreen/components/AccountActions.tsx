@@ -2,15 +2,23 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useCurrentUser, useSession} from '../../../entities/session';
 import {useAppNavigation} from '../../../shared/navigation';
-import {Avatar, Button, Column, ListGroup, ListRow} from '../../../shared/ui';
+import {
+  Avatar,
+  Button,
+  Column,
+  ListGroup,
+  ListRow,
+  makeStyles,
+} from '../../../shared/ui';
 
 export function AccountActions() {
+  const styles = useStyles();
   const {t} = useTranslation('teams');
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const signOut = useMutation({mutationFn: useSession().signOut});
   return (
-    <Column fill gap="xs" justify="flex-end">
+    <Column gap="xs" style={styles.container}>
       <ListGroup>
         <ListRow
           leading={<Avatar name={user.displayName} />}
@@ -30,3 +38,7 @@ export function AccountActions() {
     </Column>
   );
 }
+
+const useStyles = makeStyles(({spacing}) => ({
+  container: {marginTop: 'auto', paddingTop: spacing.md},
+}));

@@ -5,7 +5,13 @@ import {
   useTeamSelection,
   type Team,
 } from '../../../entities/team';
-import {Chip, EmptyState, ListGroup, ListRow} from '../../../shared/ui';
+import {
+  Chip,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  SectionTitle,
+} from '../../../shared/ui';
 
 export function TeamList({teams}: {teams: Team[]}) {
   const {t} = useTranslation('teams');
@@ -22,24 +28,27 @@ export function TeamList({teams}: {teams: Team[]}) {
     );
   }
   return (
-    <ListGroup>
-      {teams.map(team => (
-        <ListRow
-          key={team.id}
-          icon={restaurantTypeIcons[team.restaurantType]}
-          title={team.name}
-          subtitle={t('choice.summary', {
-            role: t(`roles.${team.role}`),
-            count: team.memberCount,
-          })}
-          trailing={
-            team.id === activeTeam?.id ? (
-              <Chip tone="primary" label={t('choice.current')} />
-            ) : undefined
-          }
-          onPress={() => openTeam(team)}
-        />
-      ))}
-    </ListGroup>
+    <>
+      <ListGroup>
+        {teams.map(team => (
+          <ListRow
+            key={team.id}
+            icon={restaurantTypeIcons[team.restaurantType]}
+            title={team.name}
+            subtitle={t('choice.summary', {
+              role: t(`roles.${team.role}`),
+              count: team.memberCount,
+            })}
+            trailing={
+              team.id === activeTeam?.id ? (
+                <Chip tone="primary" label={t('choice.current')} />
+              ) : undefined
+            }
+            onPress={() => openTeam(team)}
+          />
+        ))}
+      </ListGroup>
+      <SectionTitle title={t('choice.addTeam')} />
+    </>
   );
 }

@@ -16,6 +16,7 @@ export const teams = {
     emptyMessage: 'Create a team or enter an invite code.',
     summary_one: '{{role}} · 1 person',
     summary_other: '{{role}} · {{count}} people',
+    addTeam: 'Add a team',
     current: 'Current',
     join: 'Enter an invite code',
     joinHint: 'Join your restaurant as staff',

@@ -18,6 +18,7 @@ export const teams: typeof english = {
     emptyMessage: 'Crea un equipo o escribe un código de invitación.',
     summary_one: '{{role}} · 1 persona',
     summary_other: '{{role}} · {{count}} personas',
+    addTeam: 'Agregar un equipo',
     current: 'Actual',
     join: 'Escribir un código',
     joinHint: 'Únete al personal de tu restaurante',
