@@ -2,6 +2,7 @@ import {useLanguageSync, useSession} from '../entities/session';
 import {TeamProvider, useLostAccessRedirect} from '../entities/team';
 import {PasswordOfferSheet} from '../features/authenticate';
 import {useLinkNavigation} from '../features/open-link';
+import {AttemptSyncProvider} from '../features/sync-attempts';
 import {RootNavigator} from './navigation';
 
 function LinkNavigation() {
@@ -24,5 +25,11 @@ export function SessionContent() {
       {user && <SignedInTasks />}
     </RootNavigator>
   );
-  return user ? <TeamProvider>{navigator}</TeamProvider> : navigator;
+  return user ? (
+    <TeamProvider>
+      <AttemptSyncProvider userId={user.id}>{navigator}</AttemptSyncProvider>
+    </TeamProvider>
+  ) : (
+    navigator
+  );
 }

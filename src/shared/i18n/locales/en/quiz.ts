@@ -1,3 +1,86 @@
 export const quiz = {
-  errors: {},
+  close: 'Close quiz',
+  progress: 'Cards answered',
+  position: '{{number}} of {{count}}',
+  timer: 'Time {{time}}',
+  swipeHint: 'Swipe right for True, left for False',
+  previewNote: 'Preview: nothing is saved',
+  reviewTitle: 'Review',
+  saveFailed:
+    "Couldn't save on this phone. Keep Truebite open until your result is sent.",
+  feedback: {
+    correct: 'Correct',
+    wrong: 'Not quite',
+    isTrue: "It's True",
+    isFalse: "It's False",
+    holdHint: 'Hold to keep reading',
+  },
+  empty: {
+    quiz: {
+      title: "This quiz isn't active",
+      message: 'Your admin may have replaced it. Home shows what is due now.',
+    },
+    review: {
+      title: 'Nothing to review yet',
+      message: 'Take a quiz, and its cards will show up here.',
+    },
+    preview: {
+      title: 'This quiz has no questions',
+      message: 'Add some questions, then preview it again.',
+    },
+  },
+  results: {
+    correct: 'correct',
+    score: '{{correctCount}} of {{answerCount}} correct',
+    goalMet: 'Goal met!',
+    perfect: 'Perfect!',
+    good: 'Nice work',
+    keepGoing: 'Keep practicing',
+    progress_one: '{{completedCount}} of 1 quiz done at {{accuracy}} accuracy',
+    progress_other:
+      '{{completedCount}} of {{count}} quizzes done at {{accuracy}} accuracy',
+    progressBeyond: '{{completedCount}} quizzes done at {{accuracy}} accuracy',
+    status: {
+      counted: 'This result counts on the leaderboard.',
+      practice: "Practice updates your map. It doesn't change your rank.",
+      late: "This arrived after the cycle closed. It updates your map but isn't ranked.",
+      review: "Reviews update your map. They don't change your rank.",
+      preview: 'This was a preview, so nothing was saved.',
+      sending: 'Sending your result…',
+      offline: "Saved on this phone. We'll send it when you're back online.",
+      refused: "This result couldn't be saved.",
+    },
+    time: 'Time',
+    wrong: 'Wrong',
+    rank: {
+      unchanged: 'Rank',
+      none: 'Not ranked yet',
+      new: 'New rank',
+      up: 'Up from #{{rankBefore}}',
+      down: 'Down from #{{rankBefore}}',
+    },
+    missed: 'Worth another look',
+    noneMissed: 'You got every card right.',
+    again: {
+      quiz: 'Practice again',
+      review: 'Review more',
+      preview: 'Preview again',
+    },
+    unavailable: 'This result is no longer on this phone',
+  },
+  sync: {
+    offline: "You're offline. Your quizzes still work.",
+    offlineQueued_one: "You're offline. 1 result waiting to send.",
+    offlineQueued_other: "You're offline. {{count}} results waiting to send.",
+    sending_one: '1 result waiting to send.',
+    sending_other: '{{count}} results waiting to send.',
+    lateTitle: '“{{title}}” arrived after its cycle closed',
+    late: "It updated your map, but it isn't ranked.",
+    refusedTitle: "Your result for “{{title}}” wasn't saved",
+    refusedSnackbar: "A quiz result couldn't be saved.",
+  },
+  errors: {
+    attempt_mismatch:
+      "The answers didn't match the quiz. Please take it again.",
+  },
 };

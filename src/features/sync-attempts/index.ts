@@ -1,0 +1,2 @@
+export {AttemptSyncProvider} from './ui/AttemptSyncProvider';
+export {SyncBanners} from './ui/SyncBanners';
