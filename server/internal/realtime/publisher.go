@@ -72,11 +72,12 @@ func (p *Publisher) Run(ctx context.Context) {
 		case <-ticker.C:
 		case <-ctx.Done():
 		}
-		p.flush(context.WithoutCancel(ctx))
+		p.Flush(context.WithoutCancel(ctx))
 	}
 }
 
-func (p *Publisher) flush(ctx context.Context) {
+// Flush sends the pending events. Events that cannot be sent stay pending.
+func (p *Publisher) Flush(ctx context.Context) {
 	p.mutex.Lock()
 	changedResources, usersToDisconnect := p.changedResources, p.usersToDisconnect
 	p.changedResources, p.usersToDisconnect = map[uuid.UUID][]Resource{}, nil

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -28,6 +29,32 @@ func (c *Client) DialSocket() (*Socket, error) {
 	}
 	c.server.t.Cleanup(func() { _ = connection.Close() })
 	return &Socket{connection: connection, t: c.server.t}, response.Body.Close()
+}
+
+// OpenSocket returns a socket of client that is subscribed to the team. Like
+// the app, it reconnects when an earlier membership change closes the socket.
+func (team *Team) OpenSocket(client *Client) *Socket {
+	server := client.server
+	var socket *Socket
+	server.WaitUntil("the socket receives the team's events", func() bool {
+		team.server.FlushEvents()
+		var err error
+		socket, err = client.DialSocket()
+		require.NoError(server.t, err)
+		server.Resources.Events.Publish(server.DB, team.ID, realtime.ResourceDocuments)
+		require.NoError(server.t, socket.connection.SetReadDeadline(time.Now().Add(2*time.Second)))
+		var message realtime.SocketMessage
+		for err == nil && !slices.Contains(message.Resources, realtime.ResourceDocuments) {
+			err = socket.connection.ReadJSON(&message)
+		}
+		return err == nil
+	})
+	return socket
+}
+
+// FlushEvents sends the pending live events without waiting for the publisher's interval.
+func (s *Server) FlushEvents() {
+	s.Resources.Events.Flush(s.t.Context())
 }
 
 // WaitForMessage returns the first message that matches.
