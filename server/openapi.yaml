@@ -370,6 +370,75 @@ components:
       required:
         - items
       type: object
+    HistoryAttempt:
+      additionalProperties: false
+      properties:
+        answerCount:
+          format: int64
+          type: integer
+        correctCount:
+          format: int64
+          type: integer
+        durationMs:
+          format: int64
+          type: integer
+        finishedAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        kind:
+          enum:
+            - counted
+            - practice
+            - late
+            - review
+          type: string
+        quizTitle:
+          description: Absent for a review.
+          type: string
+      required:
+        - id
+        - kind
+        - correctCount
+        - answerCount
+        - durationMs
+        - finishedAt
+      type: object
+    HistoryCycle:
+      additionalProperties: false
+      properties:
+        answerCount:
+          format: int64
+          type: integer
+        correctCount:
+          format: int64
+          type: integer
+        quizCount:
+          format: int64
+          type: integer
+        rank:
+          format: int64
+          type: integer
+        startsAt:
+          format: date-time
+          type: string
+        status:
+          enum:
+            - met_goal
+            - below_goal
+            - incomplete
+            - resting
+            - nothing_due
+            - former
+          type: string
+      required:
+        - startsAt
+        - status
+        - quizCount
+        - correctCount
+        - answerCount
+      type: object
     HomeCycle:
       additionalProperties: false
       properties:
@@ -399,6 +468,51 @@ components:
           type: string
       required:
         - code
+      type: object
+    KnowledgeMap:
+      additionalProperties: false
+      properties:
+        topics:
+          items:
+            $ref: "#/components/schemas/TopicKnowledge"
+          type: array
+        total:
+          $ref: "#/components/schemas/KnowledgeProgress"
+      required:
+        - total
+        - topics
+      type: object
+    KnowledgeProgress:
+      additionalProperties: false
+      properties:
+        knownCount:
+          format: int64
+          type: integer
+        learningCount:
+          format: int64
+          type: integer
+        percentKnown:
+          description: Rounded down. Absent when there is no question.
+          format: int64
+          type: integer
+        questionCount:
+          format: int64
+          type: integer
+        state:
+          enum:
+            - unasked
+            - learning
+            - known
+          type: string
+        unaskedCount:
+          format: int64
+          type: integer
+      required:
+        - questionCount
+        - knownCount
+        - learningCount
+        - unaskedCount
+        - state
       type: object
     LoginRequest:
       additionalProperties: false
@@ -463,6 +577,33 @@ components:
         - role
         - joinedAt
       type: object
+    MemberHistory:
+      additionalProperties: false
+      properties:
+        attempts:
+          description: At most 20.
+          items:
+            $ref: "#/components/schemas/HistoryAttempt"
+          type: array
+        current:
+          $ref: "#/components/schemas/OverviewMember"
+          description: The open cycle. Absent for an admin.
+        cycles:
+          description: At most 12 closed cycles.
+          items:
+            $ref: "#/components/schemas/HistoryCycle"
+          type: array
+        displayName:
+          type: string
+        joinedAt:
+          format: date-time
+          type: string
+      required:
+        - displayName
+        - joinedAt
+        - cycles
+        - attempts
+      type: object
     MemberList:
       additionalProperties: false
       properties:
@@ -470,6 +611,47 @@ components:
           items:
             $ref: "#/components/schemas/Member"
           type: array
+      required:
+        - items
+      type: object
+    Mistake:
+      additionalProperties: false
+      properties:
+        answer:
+          type: boolean
+        answerCount:
+          format: int64
+          type: integer
+        explanation:
+          type: string
+        questionId:
+          type: string
+        statement:
+          type: string
+        topicName:
+          type: string
+        wrongCount:
+          format: int64
+          type: integer
+      required:
+        - questionId
+        - statement
+        - answer
+        - explanation
+        - topicName
+        - wrongCount
+        - answerCount
+      type: object
+    MistakePage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Mistake"
+          type: array
+        nextOffset:
+          format: int64
+          type: integer
       required:
         - items
       type: object
@@ -557,6 +739,107 @@ components:
         - gap
         - teamActivity
       type: object
+    Overview:
+      additionalProperties: false
+      properties:
+        accuracyGoal:
+          format: int64
+          type: integer
+        briefing:
+          description: The 3 most-missed questions of the last 7 days' cycles.
+          items:
+            $ref: "#/components/schemas/Mistake"
+          type: array
+        cycleLength:
+          enum:
+            - daily
+            - weekly
+            - fortnightly
+          type: string
+        endsAt:
+          format: date-time
+          type: string
+        members:
+          description: In leaderboard order.
+          items:
+            $ref: "#/components/schemas/OverviewMember"
+          type: array
+        openGapCount:
+          format: int64
+          type: integer
+        openReportCount:
+          format: int64
+          type: integer
+        requiredCount:
+          format: int64
+          type: integer
+        setup:
+          $ref: "#/components/schemas/SetupChecklist"
+        sharedGaps:
+          description: At most 3, weakest first.
+          items:
+            $ref: "#/components/schemas/SharedGap"
+          type: array
+        trend:
+          description: At most 6 cycles, ending with the open one.
+          items:
+            $ref: "#/components/schemas/TrendPoint"
+          type: array
+      required:
+        - cycleLength
+        - endsAt
+        - requiredCount
+        - accuracyGoal
+        - setup
+        - members
+        - sharedGaps
+        - openGapCount
+        - openReportCount
+        - trend
+        - briefing
+      type: object
+    OverviewMember:
+      additionalProperties: false
+      properties:
+        answerCount:
+          format: int64
+          type: integer
+        correctCount:
+          format: int64
+          type: integer
+        displayName:
+          type: string
+        id:
+          type: string
+        isBehind:
+          type: boolean
+        quizCount:
+          format: int64
+          type: integer
+        rank:
+          format: int64
+          type: integer
+        status:
+          enum:
+            - met_goal
+            - below_goal
+            - incomplete
+            - resting
+            - nothing_due
+            - former
+          type: string
+        wasRemindedToday:
+          type: boolean
+      required:
+        - id
+        - displayName
+        - isBehind
+        - wasRemindedToday
+        - status
+        - quizCount
+        - correctCount
+        - answerCount
+      type: object
     PasswordResetRequest:
       additionalProperties: false
       properties:
@@ -586,6 +869,38 @@ components:
           type: string
       required:
         - token
+      type: object
+    QuestionKnowledge:
+      additionalProperties: false
+      properties:
+        answer:
+          description: Withheld from staff until they have been asked.
+          type: boolean
+        answerCount:
+          format: int64
+          type: integer
+        explanation:
+          description: Withheld like answer.
+          type: string
+        id:
+          type: string
+        state:
+          enum:
+            - unasked
+            - learning
+            - known
+          type: string
+        statement:
+          type: string
+        wrongCount:
+          format: int64
+          type: integer
+      required:
+        - id
+        - statement
+        - state
+        - wrongCount
+        - answerCount
       type: object
     QuizCards:
       additionalProperties: false
@@ -659,6 +974,22 @@ components:
       required:
         - refreshToken
       type: object
+    RemindRequest:
+      additionalProperties: false
+      properties:
+        memberId:
+          description: Defaults to everyone who is behind.
+          type: string
+      type: object
+    RemindResult:
+      additionalProperties: false
+      properties:
+        remindedCount:
+          format: int64
+          type: integer
+      required:
+        - remindedCount
+      type: object
     ResolveGapRequest:
       additionalProperties: false
       properties:
@@ -721,6 +1052,38 @@ components:
           type: string
       required:
         - role
+      type: object
+    SetupChecklist:
+      additionalProperties: false
+      properties:
+        hasActiveQuiz:
+          type: boolean
+        hasAttempt:
+          type: boolean
+        hasQuestions:
+          type: boolean
+        hasStaff:
+          type: boolean
+      required:
+        - hasQuestions
+        - hasActiveQuiz
+        - hasStaff
+        - hasAttempt
+      type: object
+    SharedGap:
+      additionalProperties: false
+      properties:
+        name:
+          type: string
+        percentKnown:
+          format: int64
+          type: integer
+        topicId:
+          type: string
+      required:
+        - topicId
+        - name
+        - percentKnown
       type: object
     SignUpRequest:
       additionalProperties: false
@@ -878,6 +1241,127 @@ components:
           type: array
       required:
         - items
+      type: object
+    TeamMap:
+      additionalProperties: false
+      properties:
+        accuracyGoal:
+          format: int64
+          type: integer
+        members:
+          items:
+            $ref: "#/components/schemas/TeamMapMember"
+          type: array
+        topics:
+          items:
+            $ref: "#/components/schemas/TeamMapTopic"
+          type: array
+      required:
+        - accuracyGoal
+        - topics
+        - members
+      type: object
+    TeamMapCell:
+      additionalProperties: false
+      properties:
+        percentKnown:
+          format: int64
+          type: integer
+        state:
+          enum:
+            - unasked
+            - learning
+            - known
+          type: string
+      required:
+        - state
+      type: object
+    TeamMapMember:
+      additionalProperties: false
+      properties:
+        cells:
+          description: One per topic, in the order of topics.
+          items:
+            $ref: "#/components/schemas/TeamMapCell"
+          type: array
+        displayName:
+          type: string
+        id:
+          type: string
+      required:
+        - id
+        - displayName
+        - cells
+      type: object
+    TeamMapTopic:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+        isHighlighted:
+          type: boolean
+        name:
+          type: string
+        percentKnown:
+          format: int64
+          type: integer
+      required:
+        - id
+        - name
+        - isHighlighted
+      type: object
+    TopicKnowledge:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        progress:
+          $ref: "#/components/schemas/KnowledgeProgress"
+      required:
+        - id
+        - name
+        - progress
+      type: object
+    TopicQuestionPage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/QuestionKnowledge"
+          type: array
+        memberName:
+          type: string
+        nextOffset:
+          format: int64
+          type: integer
+        topic:
+          $ref: "#/components/schemas/TopicKnowledge"
+      required:
+        - memberName
+        - topic
+        - items
+      type: object
+    TrendPoint:
+      additionalProperties: false
+      properties:
+        answerCount:
+          format: int64
+          type: integer
+        correctCount:
+          format: int64
+          type: integer
+        isOpen:
+          type: boolean
+        startsAt:
+          format: date-time
+          type: string
+      required:
+        - startsAt
+        - isOpen
+        - correctCount
+        - answerCount
       type: object
     UpdateProfileRequest:
       additionalProperties: false
@@ -1830,6 +2314,96 @@ paths:
         - teams
       x-access: member
       x-requires-pro: false
+  /teams/{teamId}/map:
+    get:
+      operationId: getKnowledgeMap
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: Defaults to the caller. Only an admin may name another member.
+          explode: false
+          in: query
+          name: memberId
+          schema:
+            description: Defaults to the caller. Only an admin may name another member.
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/KnowledgeMap"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a member's knowledge map
+      tags:
+        - knowledge
+      x-access: member
+      x-requires-pro: false
+  /teams/{teamId}/map/topics/{topicId}:
+    get:
+      operationId: listTopicQuestions
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: Defaults to the caller. Only an admin may name another member.
+          explode: false
+          in: query
+          name: memberId
+          schema:
+            description: Defaults to the caller. Only an admin may name another member.
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: offset
+          schema:
+            format: int64
+            maximum: 100000
+            minimum: 0
+            type: integer
+        - in: path
+          name: topicId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicQuestionPage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List a topic's questions with a member's states
+      tags:
+        - knowledge
+      x-access: member
+      x-requires-pro: false
   /teams/{teamId}/members:
     get:
       operationId: listMembers
@@ -1897,6 +2471,42 @@ paths:
         - members
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/members/{memberId}/history:
+    get:
+      operationId: getMemberHistory
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: memberId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberHistory"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a member's latest cycles and attempts
+      tags:
+        - overview
+      x-access: admin
+      x-requires-pro: false
   /teams/{teamId}/members/{memberId}/role:
     put:
       operationId: setMemberRole
@@ -1933,6 +2543,82 @@ paths:
       summary: Change a member's role
       tags:
         - members
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/mistakes:
+    get:
+      operationId: listMistakes
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: Defaults to the caller. Only an admin may name another member.
+          explode: false
+          in: query
+          name: memberId
+          schema:
+            description: Defaults to the caller. Only an admin may name another member.
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: offset
+          schema:
+            format: int64
+            maximum: 100000
+            minimum: 0
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MistakePage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List a member's mistakes
+      tags:
+        - knowledge
+      x-access: member
+      x-requires-pro: false
+  /teams/{teamId}/overview:
+    get:
+      operationId: getOverview
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Overview"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the admin's Home
+      tags:
+        - overview
       x-access: admin
       x-requires-pro: false
   /teams/{teamId}/quizzes/{quizId}/preview:
@@ -2005,5 +2691,109 @@ paths:
       summary: Store the entitlement of a signed receipt
       tags:
         - billing
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/reminders:
+    post:
+      operationId: remindMembers
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RemindRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RemindResult"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Remind staff who are behind, once a day each
+      tags:
+        - overview
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/team-map:
+    get:
+      operationId: getTeamMap
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamMap"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the team map
+      tags:
+        - knowledge
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/team-mistakes:
+    get:
+      operationId: listTeamMistakes
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: offset
+          schema:
+            format: int64
+            maximum: 100000
+            minimum: 0
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MistakePage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the staff's mistakes
+      tags:
+        - knowledge
       x-access: admin
       x-requires-pro: false

@@ -7,7 +7,9 @@ import (
 	"truebite.app/server/internal/billing"
 	"truebite.app/server/internal/cycle"
 	"truebite.app/server/internal/home"
+	"truebite.app/server/internal/knowledge"
 	"truebite.app/server/internal/notification"
+	"truebite.app/server/internal/overview"
 	"truebite.app/server/internal/realtime"
 	"truebite.app/server/internal/team"
 )
@@ -23,6 +25,8 @@ type Services struct {
 	Cycles        *cycle.Service
 	Attempts      *attempt.Service
 	Home          *home.Service
+	Knowledge     *knowledge.Service
+	Overview      *overview.Service
 	Assistant     *assistant.Service
 }
 
@@ -35,6 +39,9 @@ func (r *router) registerRoutes() {
 	r.withTag("billing").registerBillingRoutes()
 	r.withTag("attempts").registerAttemptRoutes()
 	r.withTag("home").registerHomeRoutes()
+	r.withTag("knowledge").registerKnowledgeMapRoutes()
+	r.withTag("knowledge").registerMistakeRoutes()
+	r.withTag("overview").registerOverviewRoutes()
 	r.withTag("assistant").registerAssistantRoutes()
 	r.withTag("gaps").registerGapRoutes()
 }

@@ -9,7 +9,9 @@ import (
 	"truebite.app/server/internal/cycle"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/infra"
+	"truebite.app/server/internal/knowledge"
 	"truebite.app/server/internal/notification"
+	"truebite.app/server/internal/overview"
 	"truebite.app/server/internal/ratelimit"
 	"truebite.app/server/internal/realtime"
 	"truebite.app/server/internal/team"
@@ -26,5 +28,7 @@ func buildServices(resources infra.Resources, deps Dependencies) api.Services {
 	s.Attempts = attempt.NewService(resources)
 	s.Home = home.NewService(resources)
 	s.Assistant = assistant.NewService(resources, deps.TextModel, s.Notifications)
+	s.Knowledge = knowledge.NewService(resources)
+	s.Overview = overview.NewService(resources, s.Knowledge, s.Notifications)
 	return s
 }
