@@ -9,8 +9,10 @@ CREATE TABLE cycles (
     due_quiz_ids         uuid[] NOT NULL,
     -- The team's settings as they apply to this cycle; closing freezes them.
     cycle_length         text NOT NULL,
+    timezone             text NOT NULL,
     required_per_cycle   integer NOT NULL,
     accuracy_goal        integer NOT NULL,
+    active_per_cycle     integer,
     rest_interval        integer,
     reminder_sent        boolean NOT NULL,
     winner_membership_id uuid REFERENCES memberships ON DELETE SET NULL,

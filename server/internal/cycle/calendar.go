@@ -1,6 +1,7 @@
 package cycle
 
 import (
+	"fmt"
 	"time"
 
 	"truebite.app/server/internal/model"
@@ -17,6 +18,14 @@ type calendar struct {
 	location *time.Location
 	weekday  time.Weekday
 	hour     int
+}
+
+func loadCalendar(team model.Team) (calendar, error) {
+	location, err := time.LoadLocation(team.Timezone)
+	if err != nil {
+		return calendar{}, fmt.Errorf("load timezone of team %s: %w", team.ID, err)
+	}
+	return calendar{length: team.CycleLength, location: location, weekday: team.BoundaryWeekday, hour: team.BoundaryHour}, nil
 }
 
 // computeEnd returns the exclusive end of a cycle that starts at startsAt.

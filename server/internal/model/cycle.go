@@ -17,16 +17,19 @@ const (
 
 // Cycle is one leaderboard period. EndsAt is exclusive.
 type Cycle struct {
-	ID                 uuid.UUID `gorm:"default:gen_random_uuid()"`
-	TeamID             uuid.UUID
-	Index              int
-	StartsAt           time.Time
-	EndsAt             time.Time
-	Status             CycleStatus
-	DueQuizIDs         IDList `gorm:"column:due_quiz_ids"`
-	CycleLength        CycleLength
-	RequiredPerCycle   int
-	AccuracyGoal       int
+	ID               uuid.UUID `gorm:"default:gen_random_uuid()"`
+	TeamID           uuid.UUID
+	Index            int
+	StartsAt         time.Time
+	EndsAt           time.Time
+	Status           CycleStatus
+	DueQuizIDs       IDList `gorm:"column:due_quiz_ids"`
+	CycleLength      CycleLength
+	Timezone         string
+	RequiredPerCycle int
+	AccuracyGoal     int
+	// ActivePerCycle is nil unless Auto-Pilot selects this cycle's due quizzes.
+	ActivePerCycle     *int
 	RestInterval       *int
 	ReminderSent       bool
 	WinnerMembershipID *uuid.UUID
