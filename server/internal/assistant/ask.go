@@ -15,7 +15,7 @@ import (
 )
 
 // storageReserve is the part of the request's deadline that the model may not use.
-const storageReserve = time.Second
+const storageReserve = 1500 * time.Millisecond
 
 // AskQuestion answers question from the team's ready documents and stores the exchange.
 // Without a cited answer it files a gap, and the returned message is unanswered.
