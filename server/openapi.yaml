@@ -159,6 +159,79 @@ components:
         - answerCount
         - durationMs
       type: object
+    AutoPilotPreview:
+      additionalProperties: false
+      properties:
+        activeQuizCount:
+          format: int64
+          type: integer
+        endsAt:
+          format: date-time
+          type: string
+        quizzes:
+          items:
+            $ref: "#/components/schemas/AutoPilotQuiz"
+          type: array
+        restingNames:
+          items:
+            type: string
+          type: array
+        startsAt:
+          format: date-time
+          type: string
+        startsNow:
+          description: True when that cycle is the open one, because nothing is due in it.
+          type: boolean
+        timezone:
+          type: string
+      required:
+        - startsNow
+        - startsAt
+        - endsAt
+        - timezone
+        - activeQuizCount
+        - quizzes
+        - restingNames
+      type: object
+    AutoPilotQuiz:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+        isRepeat:
+          description: The quiz is also due in the preceding cycle.
+          type: boolean
+        mistakeCount:
+          format: int64
+          type: integer
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - mistakeCount
+        - isRepeat
+      type: object
+    AutoPilotSettings:
+      additionalProperties: false
+      properties:
+        activePerCycle:
+          format: int64
+          maximum: 14
+          minimum: 1
+          type: integer
+        enabled:
+          type: boolean
+        restInterval:
+          description: Each member rests once in this many cycles. Absent for no rests.
+          format: int64
+          maximum: 14
+          minimum: 2
+          type: integer
+      required:
+        - enabled
+        - activePerCycle
+      type: object
     Card:
       additionalProperties: false
       properties:
@@ -220,6 +293,52 @@ components:
         - name
         - restaurantType
       type: object
+    Cycle:
+      additionalProperties: false
+      properties:
+        accuracyGoal:
+          format: int64
+          type: integer
+        endsAt:
+          description: Exclusive.
+          format: date-time
+          type: string
+        id:
+          type: string
+        index:
+          format: int64
+          type: integer
+        length:
+          enum:
+            - daily
+            - weekly
+            - fortnightly
+          type: string
+        requiredCount:
+          description: The smaller of requiredPerCycle and the number of due quizzes.
+          format: int64
+          type: integer
+        startsAt:
+          format: date-time
+          type: string
+        status:
+          enum:
+            - open
+            - closed
+          type: string
+        timezone:
+          type: string
+      required:
+        - id
+        - index
+        - status
+        - length
+        - timezone
+        - startsAt
+        - endsAt
+        - requiredCount
+        - accuracyGoal
+      type: object
     CycleProgress:
       additionalProperties: false
       properties:
@@ -258,6 +377,106 @@ components:
         - isGoalMet
         - isResting
         - streak
+      type: object
+    CycleReminder:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+        deliverAt:
+          format: date-time
+          type: string
+        eventKey:
+          description: The key that the server's push of the same event will have.
+          type: string
+        kind:
+          enum:
+            - quiz_due
+            - reminder
+          type: string
+        title:
+          type: string
+      required:
+        - eventKey
+        - kind
+        - title
+        - body
+        - deliverAt
+      type: object
+    CycleReminderList:
+      additionalProperties: false
+      properties:
+        reminders:
+          items:
+            $ref: "#/components/schemas/CycleReminder"
+          type: array
+      required:
+        - reminders
+      type: object
+    CycleRules:
+      additionalProperties: false
+      properties:
+        accuracyGoal:
+          format: int64
+          maximum: 100
+          minimum: 50
+          type: integer
+        boundaryHour:
+          format: int64
+          maximum: 23
+          minimum: 0
+          type: integer
+        boundaryWeekday:
+          description: 0 is Sunday.
+          format: int64
+          maximum: 6
+          minimum: 0
+          type: integer
+        cycleLength:
+          enum:
+            - daily
+            - weekly
+            - fortnightly
+          type: string
+        requiredPerCycle:
+          format: int64
+          maximum: 14
+          minimum: 1
+          type: integer
+        timezone:
+          description: IANA timezone name.
+          maxLength: 64
+          minLength: 1
+          type: string
+      required:
+        - cycleLength
+        - timezone
+        - boundaryHour
+        - boundaryWeekday
+        - requiredPerCycle
+        - accuracyGoal
+      type: object
+    CycleSettings:
+      additionalProperties: false
+      properties:
+        autoPilot:
+          $ref: "#/components/schemas/AutoPilotSettings"
+        dueQuizCount:
+          format: int64
+          type: integer
+        hasCountedAttempts:
+          description: When true, a schedule change applies from the next cycle.
+          type: boolean
+        openCycle:
+          $ref: "#/components/schemas/Cycle"
+        rules:
+          $ref: "#/components/schemas/CycleRules"
+      required:
+        - rules
+        - autoPilot
+        - openCycle
+        - dueQuizCount
+        - hasCountedAttempts
       type: object
     DueQuiz:
       additionalProperties: false
@@ -513,6 +732,63 @@ components:
         - learningCount
         - unaskedCount
         - state
+      type: object
+    Leaderboard:
+      additionalProperties: false
+      properties:
+        cycle:
+          $ref: "#/components/schemas/Cycle"
+        entries:
+          items:
+            $ref: "#/components/schemas/LeaderboardEntry"
+          type: array
+      required:
+        - cycle
+        - entries
+      type: object
+    LeaderboardEntry:
+      additionalProperties: false
+      properties:
+        answerCount:
+          format: int64
+          type: integer
+        correctCount:
+          format: int64
+          type: integer
+        displayName:
+          description: Empty for a former member.
+          type: string
+        durationMs:
+          format: int64
+          type: integer
+        isCaller:
+          type: boolean
+        isFormer:
+          type: boolean
+        quizCount:
+          format: int64
+          type: integer
+        rank:
+          format: int64
+          type: integer
+        status:
+          enum:
+            - met_goal
+            - below_goal
+            - incomplete
+            - resting
+            - nothing_due
+            - former
+          type: string
+      required:
+        - displayName
+        - isFormer
+        - isCaller
+        - status
+        - quizCount
+        - correctCount
+        - answerCount
+        - durationMs
       type: object
     LoginRequest:
       additionalProperties: false
@@ -859,6 +1135,30 @@ components:
         - password
         - email
         - code
+      type: object
+    PastCycle:
+      additionalProperties: false
+      properties:
+        cycle:
+          $ref: "#/components/schemas/Cycle"
+        winner:
+          $ref: "#/components/schemas/LeaderboardEntry"
+      required:
+        - cycle
+      type: object
+    PastCyclePage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/PastCycle"
+          type: array
+        nextBeforeIndex:
+          description: The beforeIndex of the next page; absent on the last one.
+          format: int64
+          type: integer
+      required:
+        - items
       type: object
     PushTokenRequest:
       additionalProperties: false
@@ -2115,6 +2415,251 @@ paths:
         - assistant
       x-access: member
       x-requires-pro: true
+  /teams/{teamId}/auto-pilot:
+    put:
+      operationId: updateAutoPilot
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AutoPilotSettings"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Change the Auto-Pilot settings
+      tags:
+        - cycles
+      x-access: admin
+      x-requires-pro: true
+  /teams/{teamId}/auto-pilot/preview:
+    get:
+      operationId: previewAutoPilot
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: activePerCycle
+          required: true
+          schema:
+            format: int64
+            maximum: 14
+            minimum: 1
+            type: integer
+        - explode: false
+          in: query
+          name: restInterval
+          schema:
+            format: int64
+            maximum: 14
+            minimum: 2
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AutoPilotPreview"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Preview Auto-Pilot's selection and rests
+      tags:
+        - cycles
+      x-access: admin
+      x-requires-pro: true
+  /teams/{teamId}/cycle-reminders:
+    get:
+      operationId: listCycleReminders
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CycleReminderList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the caller's upcoming due notices and reminders
+      tags:
+        - cycles
+      x-access: member
+      x-requires-pro: false
+  /teams/{teamId}/cycle-rules:
+    put:
+      operationId: updateCycleRules
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CycleRules"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Change the schedule, required count and goal
+      tags:
+        - cycles
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/cycle-settings:
+    get:
+      operationId: getCycleSettings
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CycleSettings"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the cycle rules and Auto-Pilot settings
+      tags:
+        - cycles
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/cycles:
+    get:
+      operationId: listPastCycles
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: beforeIndex
+          schema:
+            format: int64
+            maximum: 1000000
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PastCyclePage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the closed cycles with their winners
+      tags:
+        - leaderboard
+      x-access: member
+      x-requires-pro: false
+  /teams/{teamId}/cycles/{cycleId}/leaderboard:
+    get:
+      operationId: getCycleLeaderboard
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: cycleId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Leaderboard"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get one cycle's standings
+      tags:
+        - leaderboard
+      x-access: member
+      x-requires-pro: false
   /teams/{teamId}/entitlement:
     get:
       operationId: getEntitlement
@@ -2287,6 +2832,36 @@ paths:
       tags:
         - teams
       x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/leaderboard:
+    get:
+      operationId: getLeaderboard
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Leaderboard"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get the open cycle's standings
+      tags:
+        - leaderboard
+      x-access: member
       x-requires-pro: false
   /teams/{teamId}/leave:
     post:

@@ -8,6 +8,7 @@ import (
 	"truebite.app/server/internal/cycle"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/knowledge"
+	"truebite.app/server/internal/leaderboard"
 	"truebite.app/server/internal/notification"
 	"truebite.app/server/internal/overview"
 	"truebite.app/server/internal/realtime"
@@ -23,6 +24,7 @@ type Services struct {
 	Notifications *notification.Service
 	Billing       *billing.Service
 	Cycles        *cycle.Service
+	Leaderboards  *leaderboard.Service
 	Attempts      *attempt.Service
 	Home          *home.Service
 	Knowledge     *knowledge.Service
@@ -37,6 +39,8 @@ func (r *router) registerRoutes() {
 	r.withTag("members").registerMemberRoutes()
 	r.withTag("notifications").registerNotificationRoutes()
 	r.withTag("billing").registerBillingRoutes()
+	r.withTag("cycles").registerCycleSettingsRoutes()
+	r.withTag("leaderboard").registerLeaderboardRoutes()
 	r.withTag("attempts").registerAttemptRoutes()
 	r.withTag("home").registerHomeRoutes()
 	r.withTag("knowledge").registerKnowledgeMapRoutes()

@@ -10,6 +10,7 @@ import (
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/infra"
 	"truebite.app/server/internal/knowledge"
+	"truebite.app/server/internal/leaderboard"
 	"truebite.app/server/internal/notification"
 	"truebite.app/server/internal/overview"
 	"truebite.app/server/internal/ratelimit"
@@ -23,6 +24,7 @@ func buildServices(resources infra.Resources, deps Dependencies) api.Services {
 	s.Notifications = notification.NewService(resources, deps.NewPushSender(resources.Events))
 	s.Billing = billing.NewService(resources, deps.Config.ReceiptSecret)
 	s.Cycles = cycle.NewService(resources, s.Notifications)
+	s.Leaderboards = leaderboard.NewService(resources)
 	s.Teams = team.NewService(resources, limiter, s.Cycles, s.Notifications)
 	s.Accounts = account.NewService(resources, deps.Config, limiter, deps.Mailer, s.Teams)
 	s.Attempts = attempt.NewService(resources)

@@ -67,7 +67,7 @@ func (s *Service) closeCycle(tx *gorm.DB, current state) error {
 	if err := s.freezeResult(tx, ended); err != nil {
 		return err
 	}
-	next, err := buildCycle(current.team, ended.Index+1, ended.EndsAt, s.Clock.Now())
+	next, err := s.buildNextCycle(current)
 	if err != nil {
 		return err
 	}

@@ -20,11 +20,16 @@ type candidate struct {
 	CreatedAt    time.Time
 }
 
+// isRepeatIn reports whether the quiz was due in the cycle before the one with cycleIndex.
+func (c candidate) isRepeatIn(cycleIndex int) bool {
+	return c.LastDueIndex > 0 && c.LastDueIndex == cycleIndex-1
+}
+
 // selectCandidates returns up to count quizzes for the cycle with cycleIndex: first those not
 // due in the previous cycle, then those with the most team mistakes, then the longest since due.
 func selectCandidates(candidates []candidate, cycleIndex, count int) []candidate {
 	computeRepeatPenalty := func(c candidate) int {
-		if c.LastDueIndex > 0 && c.LastDueIndex == cycleIndex-1 {
+		if c.isRepeatIn(cycleIndex) {
 			return 1
 		}
 		return 0

@@ -49,7 +49,11 @@ func (s *Service) OpenFirst(tx *gorm.DB, team model.Team) error {
 	return tx.Create(&first).Error
 }
 
-// buildCycle returns the cycle that contains now, counting from startsAt, without due quizzes.
+func (s *Service) buildNextCycle(current state) (model.Cycle, error) {
+	return buildCycle(current.team, current.cycle.Index+1, current.cycle.EndsAt, s.Clock.Now())
+}
+
+// buildCycle returns the first cycle from startsAt on that has not ended at now, without due quizzes.
 func buildCycle(team model.Team, index int, startsAt, now time.Time) (model.Cycle, error) {
 	teamCalendar, err := loadCalendar(team)
 	if err != nil {

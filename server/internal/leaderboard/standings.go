@@ -25,11 +25,9 @@ SELECT s.*, s.final_rank AS rank, s.final_status AS status,
        m.join_order, u.id AS user_id, u.display_name, u.id IS NULL AS is_former
 FROM standings s
 LEFT JOIN memberships m ON m.id = s.membership_id
-LEFT JOIN users u ON u.id = m.user_id AND m.status = 'active'
-WHERE s.cycle_id = ?
-ORDER BY s.final_rank NULLS LAST`
+LEFT JOIN users u ON u.id = m.user_id AND m.status = 'active'`
 
-// Rows of admins and of deleted accounts are not part of the result, so they are deleted.
+// The row of a member who has become an admin is not part of the result, so it is deleted.
 const freezeStatement = `
 WITH frozen AS (
     INSERT INTO standings (cycle_id, membership_id, quiz_count, correct_count, answer_count, duration_ms, final_rank, final_status)
@@ -60,13 +58,30 @@ func LoadEntries(db *gorm.DB, cycle model.Cycle) ([]Entry, error) {
 		}
 		return rankEntries(cycle, entries), nil
 	}
-	if err := db.Raw(frozenEntriesQuery, cycle.ID).Scan(&entries).Error; err != nil {
+	if err := db.Raw(frozenEntriesQuery+" WHERE s.cycle_id = ? ORDER BY s.final_rank NULLS LAST", cycle.ID).Scan(&entries).Error; err != nil {
 		return nil, fmt.Errorf("load frozen standings of cycle %s: %w", cycle.ID, err)
 	}
 	if index := slices.IndexFunc(entries, func(entry Entry) bool { return entry.Rank == nil }); index >= 0 {
 		slices.SortFunc(entries[index:], compareUnranked)
 	}
 	return entries, nil
+}
+
+// loadWinners returns rank 1 of each closed cycle that has one, by cycle id.
+func loadWinners(db *gorm.DB, cycles []model.Cycle) (map[uuid.UUID]*Entry, error) {
+	cycleIDs := make(model.IDList, len(cycles))
+	for index, cycle := range cycles {
+		cycleIDs[index] = cycle.ID
+	}
+	var entries []*Entry
+	if err := db.Raw(frozenEntriesQuery+" WHERE s.cycle_id = ANY(?) AND s.final_rank = 1", cycleIDs).Scan(&entries).Error; err != nil {
+		return nil, fmt.Errorf("load winners: %w", err)
+	}
+	winners := make(map[uuid.UUID]*Entry, len(entries))
+	for _, entry := range entries {
+		winners[entry.CycleID] = entry
+	}
+	return winners, nil
 }
 
 // FreezeEntries stores the final rank and status of every entry, adding

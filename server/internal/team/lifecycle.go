@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"truebite.app/server/internal/apperror"
+	"truebite.app/server/internal/cycle"
 	"truebite.app/server/internal/database"
 	"truebite.app/server/internal/model"
 	"truebite.app/server/internal/realtime"
@@ -34,8 +35,8 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, details Details,
 	if err != nil {
 		return Summary{}, err
 	}
-	if _, err := time.LoadLocation(timezone); err != nil || timezone == "" || timezone == "Local" {
-		return Summary{}, apperror.NewFieldError("timezone", "invalid_timezone", "timezone is not an IANA timezone name")
+	if err := cycle.ValidateTimezone(timezone); err != nil {
+		return Summary{}, err
 	}
 	team := model.Team{
 		Name: name, RestaurantType: details.RestaurantType, Timezone: timezone,
