@@ -2,7 +2,9 @@ import {createAccountRecords} from './accounts';
 import {attemptsHandlers, createAttemptRecords} from './handlers/attempts';
 import {authHandlers} from './handlers/auth';
 import {createHomeRecords, homeHandlers} from './handlers/home';
+import {createKnowledgeRecords, knowledgeHandlers} from './handlers/knowledge';
 import {membersHandlers} from './handlers/members';
+import {createOverviewRecords, overviewHandlers} from './handlers/overview';
 import {profileHandlers} from './handlers/profile';
 import {teamsHandlers} from './handlers/teams';
 import type {Handler, Route} from './types';
@@ -13,6 +15,8 @@ export function createStore() {
     ...createAccountRecords(),
     ...createAttemptRecords(),
     ...createHomeRecords(),
+    ...createKnowledgeRecords(),
+    ...createOverviewRecords(),
   };
 }
 
@@ -23,7 +27,9 @@ export const handlers: {[R in Route]: Handler<R>} = {
   ...attemptsHandlers,
   ...authHandlers,
   ...homeHandlers,
+  ...knowledgeHandlers,
   ...membersHandlers,
+  ...overviewHandlers,
   ...profileHandlers,
   ...teamsHandlers,
 };

@@ -1,0 +1,1 @@
+export {useMemberHistory, useOverview} from './hooks/useOverview';

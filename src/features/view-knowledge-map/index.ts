@@ -1,0 +1,1 @@
+export {KnowledgeMapView} from './ui/KnowledgeMapView';

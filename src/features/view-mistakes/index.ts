@@ -1,0 +1,1 @@
+export {MistakeList} from './ui/MistakeList';
