@@ -15,7 +15,7 @@ export interface HomeQuiz extends Omit<Schemas['DueQuiz'], 'score'> {
   answeredCount: number;
 }
 
-export interface MergedHome extends Schemas['StaffHome'] {
+export interface MergedHome extends Omit<Schemas['StaffHome'], 'quizzes'> {
   quizzes: HomeQuiz[];
 }
 

@@ -7,10 +7,10 @@ import {
 } from '../../../entities/attempt';
 import {useServices} from '../../../shared/services';
 import {useSnackbar} from '../../../shared/ui';
-import {measureCardDurationMs} from '../model/cardDuration';
+import {getMonotonicTimeMs, measureCardDurationMs} from '../model/cardDuration';
 
 function showCard(index: number) {
-  return {index, shownAtMs: performance.now()};
+  return {index, shownAtMs: getMonotonicTimeMs()};
 }
 
 /** Steps through `opened` one card at a time: statement, feedback, next card. */

@@ -1,4 +1,4 @@
-import {measureCardDurationMs} from './cardDuration';
+import {getMonotonicTimeMs, measureCardDurationMs} from './cardDuration';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -8,7 +8,7 @@ test.each([
   [4_200, 4_200],
   [600_000, 60_000],
 ])('a card that waits %i ms records %i ms', (waitingTimeMs, expected) => {
-  const shownAtMs = performance.now();
+  const shownAtMs = getMonotonicTimeMs();
 
   jest.advanceTimersByTime(waitingTimeMs);
 
@@ -16,7 +16,7 @@ test.each([
 });
 
 test('setting the clock back an hour does not affect the duration', () => {
-  const shownAtMs = performance.now();
+  const shownAtMs = getMonotonicTimeMs();
 
   jest.advanceTimersByTime(2_000);
   jest.setSystemTime(Date.now() - 3_600_000);

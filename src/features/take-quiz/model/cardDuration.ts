@@ -1,12 +1,17 @@
+// React Native provides this global without declaring its type.
+declare const performance: {now(): number};
+
 const MIN_CARD_DURATION_MS = 300;
 const MAX_CARD_DURATION_MS = 60_000;
 
-/**
- * Returns how long a card has waited, up to the per-card maximum. `shownAtMs`
- * is a `performance.now()` reading, so changing the phone's clock has no effect.
- */
+/** Returns a reading that changes to the phone's clock do not affect. */
+export function getMonotonicTimeMs(): number {
+  return performance.now();
+}
+
+/** Returns the monotonic time since `shownAtMs`, up to the per-card maximum. */
 export function getWaitingTimeMs(shownAtMs: number): number {
-  return Math.min(performance.now() - shownAtMs, MAX_CARD_DURATION_MS);
+  return Math.min(getMonotonicTimeMs() - shownAtMs, MAX_CARD_DURATION_MS);
 }
 
 /** Returns the duration to record for a card that is answered now. */

@@ -13,6 +13,7 @@ export function AnswerButtons({disabled, onAnswer}: Props) {
     <Row gap="md" align="stretch">
       <Touchable
         disabled={disabled}
+        aria-label={t('false')}
         onPress={() => onAnswer(false)}
         style={[styles.button, styles.false]}>
         <Icon name="arrow-left" color="error" />
@@ -26,6 +27,7 @@ export function AnswerButtons({disabled, onAnswer}: Props) {
       </Touchable>
       <Touchable
         disabled={disabled}
+        aria-label={t('true')}
         onPress={() => onAnswer(true)}
         style={[styles.button, styles.true]}>
         <Text
