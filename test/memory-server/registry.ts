@@ -1,6 +1,8 @@
 import {createAccountRecords} from './accounts';
+import {assistantHandlers, createAssistantRecords} from './handlers/assistant';
 import {attemptsHandlers, createAttemptRecords} from './handlers/attempts';
 import {authHandlers} from './handlers/auth';
+import {createGapRecords, gapsHandlers} from './handlers/gaps';
 import {createHomeRecords, homeHandlers} from './handlers/home';
 import {createKnowledgeRecords, knowledgeHandlers} from './handlers/knowledge';
 import {membersHandlers} from './handlers/members';
@@ -13,7 +15,9 @@ import type {Handler, Route} from './types';
 export function createStore() {
   return {
     ...createAccountRecords(),
+    ...createAssistantRecords(),
     ...createAttemptRecords(),
+    ...createGapRecords(),
     ...createHomeRecords(),
     ...createKnowledgeRecords(),
     ...createOverviewRecords(),
@@ -24,8 +28,10 @@ export type Store = ReturnType<typeof createStore>;
 
 /** A route that is missing here fails the type check. */
 export const handlers: {[R in Route]: Handler<R>} = {
+  ...assistantHandlers,
   ...attemptsHandlers,
   ...authHandlers,
+  ...gapsHandlers,
   ...homeHandlers,
   ...knowledgeHandlers,
   ...membersHandlers,

@@ -1,0 +1,2 @@
+export {useGaps, type Gap} from './hooks/useGaps';
+export {useResolveGap} from './hooks/useResolveGap';
