@@ -267,6 +267,27 @@ components:
       required:
         - code
       type: object
+    ContentSummary:
+      additionalProperties: false
+      properties:
+        approvedCount:
+          format: int64
+          type: integer
+        draftCount:
+          format: int64
+          type: integer
+        needsReviewCount:
+          format: int64
+          type: integer
+        openReportCount:
+          format: int64
+          type: integer
+      required:
+        - approvedCount
+        - draftCount
+        - needsReviewCount
+        - openReportCount
+      type: object
     CreateTeamRequest:
       additionalProperties: false
       properties:
@@ -890,6 +911,14 @@ components:
       required:
         - items
       type: object
+    MergeTopicRequest:
+      additionalProperties: false
+      properties:
+        targetTopicId:
+          type: string
+      required:
+        - targetTopicId
+      type: object
     Mistake:
       additionalProperties: false
       properties:
@@ -1170,6 +1199,66 @@ components:
       required:
         - token
       type: object
+    Question:
+      additionalProperties: false
+      properties:
+        answer:
+          type: boolean
+        explanation:
+          type: string
+        id:
+          type: string
+        language:
+          enum:
+            - en
+            - es
+          type: string
+        needsReview:
+          description: The source document was replaced or deleted since the last save.
+          type: boolean
+        revision:
+          format: int64
+          type: integer
+        source:
+          $ref: "#/components/schemas/QuestionSource"
+        statement:
+          type: string
+        status:
+          enum:
+            - draft
+            - approved
+            - retired
+            - discarded
+          type: string
+        topicId:
+          type: string
+        topicName:
+          type: string
+        translatedExplanation:
+          type: string
+        translatedStatement:
+          type: string
+        translationStatus:
+          enum:
+            - none
+            - unconfirmed
+            - confirmed
+          type: string
+      required:
+        - id
+        - statement
+        - answer
+        - explanation
+        - status
+        - revision
+        - topicId
+        - topicName
+        - language
+        - translatedStatement
+        - translatedExplanation
+        - translationStatus
+        - needsReview
+      type: object
     QuestionKnowledge:
       additionalProperties: false
       properties:
@@ -1202,6 +1291,203 @@ components:
         - wrongCount
         - answerCount
       type: object
+    QuestionPage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Question"
+          type: array
+        nextOffset:
+          description: Absent on the last page.
+          format: int64
+          type: integer
+        totalCount:
+          format: int64
+          type: integer
+      required:
+        - items
+        - totalCount
+      type: object
+    QuestionReport:
+      additionalProperties: false
+      properties:
+        comment:
+          type: string
+        createdAt:
+          format: date-time
+          type: string
+        id:
+          type: string
+        question:
+          $ref: "#/components/schemas/Question"
+        reason:
+          enum:
+            - wrong_answer
+            - unclear
+            - outdated
+            - translation
+            - other
+          type: string
+        reporterName:
+          description: Absent for a former member.
+          type: string
+      required:
+        - id
+        - question
+        - reason
+        - comment
+        - createdAt
+      type: object
+    QuestionReportPage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/QuestionReport"
+          type: array
+        nextOffset:
+          description: Absent on the last page.
+          format: int64
+          type: integer
+        totalCount:
+          format: int64
+          type: integer
+      required:
+        - items
+        - totalCount
+      type: object
+    QuestionReportRequest:
+      additionalProperties: false
+      properties:
+        comment:
+          maxLength: 300
+          type: string
+        reason:
+          enum:
+            - wrong_answer
+            - unclear
+            - outdated
+            - translation
+            - other
+          type: string
+      required:
+        - reason
+      type: object
+    QuestionRequest:
+      additionalProperties: false
+      properties:
+        answer:
+          type: boolean
+        confirmTranslation:
+          description: Without it, a change to the original or the translation withholds the translation.
+          type: boolean
+        explanation:
+          maxLength: 300
+          type: string
+        language:
+          description: Defaults to Accept-Language on creation, and to the current value on update.
+          enum:
+            - en
+            - es
+          type: string
+        relearn:
+          description: Update only. Returns the question from known to learning for everyone.
+          type: boolean
+        statement:
+          maxLength: 200
+          minLength: 1
+          type: string
+        status:
+          description: Creation only. Defaults to approved.
+          enum:
+            - draft
+            - approved
+          type: string
+        topicName:
+          description: An unknown name creates the topic.
+          maxLength: 40
+          minLength: 1
+          type: string
+        translatedExplanation:
+          maxLength: 300
+          type: string
+        translatedStatement:
+          maxLength: 200
+          type: string
+      required:
+        - statement
+        - answer
+        - topicName
+      type: object
+    QuestionSource:
+      additionalProperties: false
+      properties:
+        documentId:
+          type: string
+        documentName:
+          type: string
+        excerpt:
+          type: string
+        page:
+          format: int64
+          type: integer
+      required:
+        - excerpt
+      type: object
+    QuestionStatusRequest:
+      additionalProperties: false
+      properties:
+        status:
+          enum:
+            - draft
+            - approved
+            - retired
+            - discarded
+          type: string
+      required:
+        - status
+      type: object
+    Quiz:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+        isDue:
+          description: The quiz is due in the open cycle.
+          type: boolean
+        language:
+          enum:
+            - en
+            - es
+          type: string
+        questionIds:
+          items:
+            type: string
+          type: array
+        status:
+          enum:
+            - draft
+            - active
+            - archived
+          type: string
+        title:
+          type: string
+        translatedTitle:
+          type: string
+        version:
+          format: int64
+          type: integer
+      required:
+        - id
+        - title
+        - language
+        - translatedTitle
+        - status
+        - questionIds
+        - version
+        - isDue
+      type: object
     QuizCards:
       additionalProperties: false
       properties:
@@ -1222,6 +1508,51 @@ components:
         - version
         - title
         - cards
+      type: object
+    QuizPage:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Quiz"
+          type: array
+        nextOffset:
+          description: Absent on the last page.
+          format: int64
+          type: integer
+        totalCount:
+          format: int64
+          type: integer
+      required:
+        - items
+        - totalCount
+      type: object
+    QuizRequest:
+      additionalProperties: false
+      properties:
+        questionIds:
+          description: Distinct approved questions; at least 5 for an active quiz.
+          items:
+            type: string
+          maxItems: 10
+          type: array
+        status:
+          enum:
+            - draft
+            - active
+            - archived
+          type: string
+        title:
+          maxLength: 60
+          minLength: 1
+          type: string
+        translatedTitle:
+          maxLength: 60
+          type: string
+      required:
+        - title
+        - questionIds
+        - status
       type: object
     QuizScore:
       additionalProperties: false
@@ -1610,6 +1941,31 @@ components:
         - name
         - isHighlighted
       type: object
+    Topic:
+      additionalProperties: false
+      properties:
+        id:
+          type: string
+        language:
+          enum:
+            - en
+            - es
+          type: string
+        name:
+          type: string
+        questionCount:
+          description: Draft and approved questions.
+          format: int64
+          type: integer
+        translatedName:
+          type: string
+      required:
+        - id
+        - name
+        - language
+        - translatedName
+        - questionCount
+      type: object
     TopicKnowledge:
       additionalProperties: false
       properties:
@@ -1623,6 +1979,16 @@ components:
         - id
         - name
         - progress
+      type: object
+    TopicList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Topic"
+          type: array
+      required:
+        - items
       type: object
     TopicQuestionPage:
       additionalProperties: false
@@ -1642,6 +2008,50 @@ components:
         - memberName
         - topic
         - items
+      type: object
+    TopicRequest:
+      additionalProperties: false
+      properties:
+        name:
+          maxLength: 40
+          minLength: 1
+          type: string
+        translatedName:
+          maxLength: 40
+          type: string
+      required:
+        - name
+      type: object
+    TranslationDraft:
+      additionalProperties: false
+      properties:
+        explanation:
+          type: string
+        statement:
+          type: string
+      required:
+        - statement
+        - explanation
+      type: object
+    TranslationDraftRequest:
+      additionalProperties: false
+      properties:
+        explanation:
+          maxLength: 300
+          type: string
+        statement:
+          maxLength: 200
+          minLength: 1
+          type: string
+        targetLanguage:
+          enum:
+            - en
+            - es
+          type: string
+      required:
+        - statement
+        - explanation
+        - targetLanguage
       type: object
     TrendPoint:
       additionalProperties: false
@@ -2494,6 +2904,36 @@ paths:
         - cycles
       x-access: admin
       x-requires-pro: true
+  /teams/{teamId}/content-summary:
+    get:
+      operationId: getContentSummary
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ContentSummary"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Count the content that needs attention
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
   /teams/{teamId}/cycle-reminders:
     get:
       operationId: listCycleReminders
@@ -3196,6 +3636,527 @@ paths:
         - overview
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/question-reports:
+    get:
+      operationId: listQuestionReports
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: offset
+          schema:
+            format: int64
+            maximum: 1000000
+            minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuestionReportPage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List open reports
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/question-reports/{reportId}/dismiss:
+    post:
+      operationId: dismissQuestionReport
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: reportId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Dismiss a report
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/questions:
+    get:
+      operationId: listQuestions
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: offset
+          schema:
+            format: int64
+            maximum: 1000000
+            minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+        - description: Words that must all occur, ignoring case and accents.
+          explode: false
+          in: query
+          name: search
+          schema:
+            description: Words that must all occur, ignoring case and accents.
+            maxLength: 100
+            type: string
+        - explode: false
+          in: query
+          name: status
+          schema:
+            enum:
+              - draft
+              - approved
+              - retired
+            type: string
+        - explode: false
+          in: query
+          name: topicId
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: sourceDocumentId
+          schema:
+            format: uuid
+            type: string
+        - description: Only questions with a changed source or a withheld translation.
+          explode: false
+          in: query
+          name: needsReview
+          schema:
+            description: Only questions with a changed source or a withheld translation.
+            type: boolean
+        - explode: true
+          in: query
+          name: ids
+          schema:
+            items:
+              type: string
+            maxItems: 100
+            type: array
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuestionPage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Search questions
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+    post:
+      operationId: createQuestion
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuestionRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Question"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a question
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/questions/{questionId}:
+    get:
+      operationId: getQuestion
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: questionId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Question"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a question
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+    put:
+      operationId: updateQuestion
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: questionId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuestionRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Question"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit a question
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/questions/{questionId}/reports:
+    post:
+      operationId: reportQuestion
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: questionId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuestionReportRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Report a problem with a question
+      tags:
+        - content
+      x-access: member
+      x-requires-pro: false
+  /teams/{teamId}/questions/{questionId}/status:
+    put:
+      operationId: setQuestionStatus
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: questionId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuestionStatusRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Question"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Approve, discard, retire or restore a question
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/quizzes:
+    get:
+      operationId: listQuizzes
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: offset
+          schema:
+            format: int64
+            maximum: 1000000
+            minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 100
+            minimum: 1
+            type: integer
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QuizPage"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List quizzes
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+    post:
+      operationId: createQuiz
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuizRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Quiz"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Create a quiz
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/quizzes/{quizId}:
+    get:
+      operationId: getQuiz
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: quizId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Quiz"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Get a quiz
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+    put:
+      operationId: updateQuiz
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: quizId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuizRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Quiz"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Edit, activate or archive a quiz
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
   /teams/{teamId}/quizzes/{quizId}/preview:
     get:
       operationId: previewQuiz
@@ -3372,3 +4333,145 @@ paths:
         - knowledge
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/topics:
+    get:
+      operationId: listTopics
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List topics
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/topics/{topicId}:
+    put:
+      operationId: renameTopic
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: topicId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TopicRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Rename a topic
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/topics/{topicId}/merge:
+    post:
+      operationId: mergeTopic
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: topicId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MergeTopicRequest"
+        required: true
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Merge a topic into another
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/translation-drafts:
+    post:
+      operationId: draftTranslation
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TranslationDraftRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TranslationDraft"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Draft a question's translation
+      tags:
+        - content
+      x-access: admin
+      x-requires-pro: true

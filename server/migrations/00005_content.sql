@@ -9,6 +9,10 @@ CREATE TABLE topics (
 );
 CREATE UNIQUE INDEX topics_name_index ON topics (team_id, lower(name));
 
+-- Removes accents and case, for search.
+CREATE FUNCTION fold_search_text(text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN lower(regexp_replace(normalize($1, NFD), '[\u0300-\u036f]', '', 'g'));
+
 CREATE TABLE questions (
     id                     uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     team_id                uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
@@ -16,7 +20,7 @@ CREATE TABLE questions (
     statement              text NOT NULL CHECK (char_length(statement) BETWEEN 1 AND 200),
     answer                 boolean NOT NULL,
     explanation            text NOT NULL CHECK (char_length(explanation) <= 300),
-    status                 text NOT NULL CHECK (status IN ('draft', 'approved', 'retired')),
+    status                 text NOT NULL CHECK (status IN ('draft', 'approved', 'retired', 'discarded')),
     revision               integer NOT NULL,
     -- Answers to earlier revisions do not count towards "known".
     relearn_revision       integer NOT NULL,
@@ -28,6 +32,8 @@ CREATE TABLE questions (
     source_page            integer,
     source_excerpt         text,
     needs_review           boolean NOT NULL,
+    search_text            text NOT NULL GENERATED ALWAYS AS (fold_search_text(
+        statement || ' ' || explanation || ' ' || translated_statement || ' ' || translated_explanation)) STORED,
     created_at             timestamptz NOT NULL,
     updated_at             timestamptz NOT NULL
 );

@@ -5,6 +5,7 @@ import (
 	"truebite.app/server/internal/assistant"
 	"truebite.app/server/internal/attempt"
 	"truebite.app/server/internal/billing"
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/cycle"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/knowledge"
@@ -25,6 +26,7 @@ type Services struct {
 	Billing       *billing.Service
 	Cycles        *cycle.Service
 	Leaderboards  *leaderboard.Service
+	Content       *content.Service
 	Attempts      *attempt.Service
 	Home          *home.Service
 	Knowledge     *knowledge.Service
@@ -41,6 +43,10 @@ func (r *router) registerRoutes() {
 	r.withTag("billing").registerBillingRoutes()
 	r.withTag("cycles").registerCycleSettingsRoutes()
 	r.withTag("leaderboard").registerLeaderboardRoutes()
+	r.withTag("content").registerTopicRoutes()
+	r.withTag("content").registerQuestionRoutes()
+	r.withTag("content").registerQuizRoutes()
+	r.withTag("content").registerQuestionReportRoutes()
 	r.withTag("attempts").registerAttemptRoutes()
 	r.withTag("home").registerHomeRoutes()
 	r.withTag("knowledge").registerKnowledgeMapRoutes()

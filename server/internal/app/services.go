@@ -6,6 +6,7 @@ import (
 	"truebite.app/server/internal/assistant"
 	"truebite.app/server/internal/attempt"
 	"truebite.app/server/internal/billing"
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/cycle"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/infra"
@@ -25,6 +26,7 @@ func buildServices(resources infra.Resources, deps Dependencies) api.Services {
 	s.Billing = billing.NewService(resources, deps.Config.ReceiptSecret)
 	s.Cycles = cycle.NewService(resources, s.Notifications)
 	s.Leaderboards = leaderboard.NewService(resources)
+	s.Content = content.NewService(resources, s.Cycles, s.Notifications, deps.TextModel)
 	s.Teams = team.NewService(resources, limiter, s.Cycles, s.Notifications)
 	s.Accounts = account.NewService(resources, deps.Config, limiter, deps.Mailer, s.Teams)
 	s.Attempts = attempt.NewService(resources)

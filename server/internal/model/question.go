@@ -29,6 +29,8 @@ const (
 	QuestionDraft    QuestionStatus = "draft"
 	QuestionApproved QuestionStatus = "approved"
 	QuestionRetired  QuestionStatus = "retired"
+	// QuestionDiscarded is a rejected draft. It is hidden, and kept so that the discard can be undone.
+	QuestionDiscarded QuestionStatus = "discarded"
 )
 
 // TranslationStatus tells whether a question's translation may be shown.
