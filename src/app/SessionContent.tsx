@@ -1,8 +1,11 @@
 import {useLanguageSync, useSession} from '../entities/session';
 import {TeamProvider, useLostAccessRedirect} from '../entities/team';
 import {PasswordOfferSheet} from '../features/authenticate';
+import {useLiveUpdates} from '../features/live-updates';
 import {useLinkNavigation} from '../features/open-link';
+import {useNotificationReceiver} from '../features/receive-notifications';
 import {AttemptSyncProvider} from '../features/sync-attempts';
+import {useEntitlementSync} from '../features/upgrade-plan';
 import {RootNavigator} from './navigation';
 
 function LinkNavigation() {
@@ -14,6 +17,9 @@ function LinkNavigation() {
 function SignedInTasks() {
   useLanguageSync();
   useLostAccessRedirect();
+  useEntitlementSync();
+  const showPush = useNotificationReceiver();
+  useLiveUpdates(showPush);
   return <PasswordOfferSheet />;
 }
 

@@ -2,10 +2,15 @@ import {createAccountRecords} from './accounts';
 import {assistantHandlers, createAssistantRecords} from './handlers/assistant';
 import {attemptsHandlers, createAttemptRecords} from './handlers/attempts';
 import {authHandlers} from './handlers/auth';
+import {billingHandlers} from './handlers/billing';
 import {createGapRecords, gapsHandlers} from './handlers/gaps';
 import {createHomeRecords, homeHandlers} from './handlers/home';
 import {createKnowledgeRecords, knowledgeHandlers} from './handlers/knowledge';
 import {membersHandlers} from './handlers/members';
+import {
+  createNotificationRecords,
+  notificationsHandlers,
+} from './handlers/notifications';
 import {createOverviewRecords, overviewHandlers} from './handlers/overview';
 import {profileHandlers} from './handlers/profile';
 import {teamsHandlers} from './handlers/teams';
@@ -20,6 +25,7 @@ export function createStore() {
     ...createGapRecords(),
     ...createHomeRecords(),
     ...createKnowledgeRecords(),
+    ...createNotificationRecords(),
     ...createOverviewRecords(),
   };
 }
@@ -31,10 +37,12 @@ export const handlers: {[R in Route]: Handler<R>} = {
   ...assistantHandlers,
   ...attemptsHandlers,
   ...authHandlers,
+  ...billingHandlers,
   ...gapsHandlers,
   ...homeHandlers,
   ...knowledgeHandlers,
   ...membersHandlers,
+  ...notificationsHandlers,
   ...overviewHandlers,
   ...profileHandlers,
   ...teamsHandlers,

@@ -1,6 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSession} from '../../entities/session';
 import {useTeamSelection} from '../../entities/team';
+import {NotificationRouter} from '../../features/receive-notifications';
+import {UpgradeProvider} from '../../features/upgrade-plan';
 import {AutoPilotScreen} from '../../screens/AutoPilotScreen';
 import {CopyQuizzesScreen} from '../../screens/CopyQuizzesScreen';
 import {CreateTeamScreen} from '../../screens/CreateTeamScreen';
@@ -113,7 +115,13 @@ function SignedInStack() {
 export function RootStack() {
   const {user} = useSession();
   if (user) {
-    return <SignedInStack />;
+    return (
+      <NotificationRouter>
+        <UpgradeProvider>
+          <SignedInStack />
+        </UpgradeProvider>
+      </NotificationRouter>
+    );
   }
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>

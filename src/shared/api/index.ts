@@ -8,6 +8,7 @@ export {
   buildTeamKey,
   buildUserKey,
   invalidateTeamResources,
+  notificationListKey,
   removeOtherTeams,
   teamListKey,
   type LiveResource,

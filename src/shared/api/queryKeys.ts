@@ -24,8 +24,9 @@ export function buildUserKey(...details: unknown[]) {
 }
 
 export const teamListKey = buildUserKey('teams');
+export const notificationListKey = buildUserKey('notifications');
 
-/** Refetches `resources`. The `team` resource includes the user's team list. */
+/** Refetches `resources`. Two of them include a list that spans the user's teams. */
 export async function invalidateTeamResources(
   queryClient: QueryClient,
   teamId: string,
@@ -34,6 +35,7 @@ export async function invalidateTeamResources(
   const queryKeys = [
     ...resources.map(resource => buildTeamKey(teamId, resource)),
     ...(resources.includes('team') ? [teamListKey] : []),
+    ...(resources.includes('notifications') ? [notificationListKey] : []),
   ];
   await Promise.all(
     queryKeys.map(queryKey => queryClient.invalidateQueries({queryKey})),
