@@ -2,10 +2,15 @@ import {createAccountRecords} from './accounts';
 import {assistantHandlers, createAssistantRecords} from './handlers/assistant';
 import {attemptsHandlers, createAttemptRecords} from './handlers/attempts';
 import {authHandlers} from './handlers/auth';
+import {createCycleRecords, cyclesHandlers} from './handlers/cycles';
 import {billingHandlers} from './handlers/billing';
 import {createGapRecords, gapsHandlers} from './handlers/gaps';
 import {createHomeRecords, homeHandlers} from './handlers/home';
 import {createKnowledgeRecords, knowledgeHandlers} from './handlers/knowledge';
+import {
+  createLeaderboardRecords,
+  leaderboardHandlers,
+} from './handlers/leaderboard';
 import {membersHandlers} from './handlers/members';
 import {
   createNotificationRecords,
@@ -23,7 +28,9 @@ export function createStore() {
     ...createAssistantRecords(),
     ...createAttemptRecords(),
     ...createGapRecords(),
+    ...createCycleRecords(),
     ...createHomeRecords(),
+    ...createLeaderboardRecords(),
     ...createKnowledgeRecords(),
     ...createNotificationRecords(),
     ...createOverviewRecords(),
@@ -39,7 +46,9 @@ export const handlers: {[R in Route]: Handler<R>} = {
   ...authHandlers,
   ...billingHandlers,
   ...gapsHandlers,
+  ...cyclesHandlers,
   ...homeHandlers,
+  ...leaderboardHandlers,
   ...knowledgeHandlers,
   ...membersHandlers,
   ...notificationsHandlers,

@@ -40,7 +40,9 @@ function OptionList<Value>({options, value, onSelect}: ListProps<Value>) {
         </View>
       )}
       <FlatList
-        data={options.filter(({label}) => matchesSearch(label, search))}
+        data={options.filter(({label, subtitle = ''}) =>
+          matchesSearch(`${label} ${subtitle}`, search),
+        )}
         keyExtractor={option => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={SEARCH_THRESHOLD}

@@ -1,0 +1,2 @@
+export {AutoPilotForm} from './ui/AutoPilotForm';
+export {CycleRulesForm} from './ui/CycleRulesForm';

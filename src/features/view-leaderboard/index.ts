@@ -1,0 +1,2 @@
+export {LeaderboardView} from './ui/LeaderboardView';
+export {Standings} from './ui/Standings';

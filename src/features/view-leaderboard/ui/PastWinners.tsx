@@ -1,0 +1,88 @@
+import {useTranslation} from 'react-i18next';
+import {useCycleText, usePastCycles} from '../../../entities/cycle';
+import type {Schemas} from '../../../shared/api';
+import {useAppNavigation} from '../../../shared/navigation';
+import {
+  EmptyState,
+  IconTile,
+  List,
+  ListRow,
+  QueryView,
+  Skeleton,
+} from '../../../shared/ui';
+import {useEntryText} from '../hooks/useEntryText';
+import {EntryAvatar} from './EntryAvatar';
+
+const AVATAR_SIZE = 44;
+
+function PastCycleRow({cycle, winner}: Schemas['PastCycle']) {
+  const {t} = useTranslation('leaderboard');
+  const navigation = useAppNavigation();
+  const dateRange = useCycleText().formatDateRange(cycle);
+  const getEntryText = useEntryText();
+  const openStandings = () =>
+    navigation.navigate('CycleStandings', {cycleId: cycle.id});
+
+  if (!winner) {
+    return (
+      <ListRow
+        title={t('past.noWinner')}
+        titleColor="textSecondary"
+        subtitle={dateRange}
+        leading={
+          <IconTile
+            round
+            icon="trophy-outline"
+            tone="neutral"
+            size={AVATAR_SIZE}
+          />
+        }
+        onPress={openStandings}
+      />
+    );
+  }
+  const {name, score} = getEntryText(winner);
+  return (
+    <ListRow
+      title={name}
+      subtitle={`${dateRange} · ${score}`}
+      leading={<EntryAvatar entry={winner} size={AVATAR_SIZE} />}
+      onPress={openStandings}
+    />
+  );
+}
+
+export function PastWinners() {
+  const {t} = useTranslation('leaderboard');
+  const query = usePastCycles();
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  };
+  return (
+    <QueryView query={query}>
+      {pastCycles => (
+        <List
+          grouped
+          data={pastCycles}
+          keyExtractor={({cycle}) => cycle.id}
+          renderItem={({item}) => <PastCycleRow {...item} />}
+          onRefresh={query.refetch}
+          onEndReached={loadNextPage}
+          ListEmptyComponent={
+            <EmptyState
+              icon="crown-outline"
+              tone="warning"
+              title={t('past.emptyTitle')}
+              message={t('past.emptyMessage')}
+            />
+          }
+          ListFooterComponent={
+            query.isFetchingNextPage ? <Skeleton heights={[68]} /> : undefined
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
