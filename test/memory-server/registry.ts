@@ -1,7 +1,9 @@
 import {createAccountRecords} from './accounts';
+import {createContentRecords} from './contentRecords';
 import {assistantHandlers, createAssistantRecords} from './handlers/assistant';
 import {attemptsHandlers, createAttemptRecords} from './handlers/attempts';
 import {authHandlers} from './handlers/auth';
+import {contentHandlers} from './handlers/content';
 import {createCycleRecords, cyclesHandlers} from './handlers/cycles';
 import {billingHandlers} from './handlers/billing';
 import {createGapRecords, gapsHandlers} from './handlers/gaps';
@@ -27,6 +29,7 @@ export function createStore() {
     ...createAccountRecords(),
     ...createAssistantRecords(),
     ...createAttemptRecords(),
+    ...createContentRecords(),
     ...createGapRecords(),
     ...createCycleRecords(),
     ...createHomeRecords(),
@@ -44,6 +47,7 @@ export const handlers: {[R in Route]: Handler<R>} = {
   ...assistantHandlers,
   ...attemptsHandlers,
   ...authHandlers,
+  ...contentHandlers,
   ...billingHandlers,
   ...gapsHandlers,
   ...cyclesHandlers,

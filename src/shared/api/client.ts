@@ -52,6 +52,8 @@ export function createApiClient(
   const http = axios.create({
     baseURL: baseUrl,
     adapter,
+    // An array parameter repeats its name, without brackets.
+    paramsSerializer: {indexes: null},
     transitional: {clarifyTimeoutError: true},
   });
 

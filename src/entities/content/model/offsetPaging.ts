@@ -1,0 +1,35 @@
+import type {InfiniteData} from '@tanstack/react-query';
+
+interface Page<Item> {
+  items: Item[];
+  totalCount: number;
+  nextOffset?: number;
+}
+
+/** An insertion between two requests shifts the offsets, so ids are deduplicated. */
+function mergePages<Item extends {id: string}>({
+  pages,
+}: InfiniteData<Page<Item>>): Page<Item> {
+  const itemsById = new Map(
+    pages.flatMap(page => page.items).map(item => [item.id, item]),
+  );
+  return {items: [...itemsById.values()], totalCount: pages[0].totalCount};
+}
+
+/** The `useInfiniteQuery` options for a list that the server pages by offset. */
+export const offsetPaging = {
+  initialPageParam: 0,
+  getNextPageParam: (page: {nextOffset?: number}) => page.nextOffset,
+  select: mergePages,
+};
+
+/** The `onEndReached` handler of a list backed by an infinite query. */
+export function loadNextPage(query: {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  fetchNextPage: () => unknown;
+}) {
+  if (query.hasNextPage && !query.isFetching) {
+    query.fetchNextPage();
+  }
+}

@@ -1,0 +1,1 @@
+export {ReportQuestionButton} from './ui/ReportQuestionButton';
