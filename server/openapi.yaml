@@ -694,10 +694,13 @@ components:
             - weekly
             - fortnightly
           type: string
+        timezone:
+          type: string
       required:
         - id
         - length
         - endsAt
+        - timezone
       type: object
     JoinTeamRequest:
       additionalProperties: false

@@ -30,7 +30,12 @@ export function buildHome(
   overrides: Partial<Schemas['StaffHome']> = {},
 ): Schemas['StaffHome'] {
   return {
-    cycle: {id: 'cycle-open', length: 'weekly', endsAt: '2099-01-05T09:00:00Z'},
+    cycle: {
+      id: 'cycle-open',
+      length: 'weekly',
+      endsAt: '2099-01-05T09:00:00Z',
+      timezone: 'America/New_York',
+    },
     progress: {
       completedCount: 0,
       requiredCount: 1,

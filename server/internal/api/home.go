@@ -22,9 +22,10 @@ type StaffHome struct {
 
 // HomeCycle is the open cycle.
 type HomeCycle struct {
-	ID     uuid.UUID         `json:"id" format:"uuid"`
-	Length model.CycleLength `json:"length" enum:"daily,weekly,fortnightly"`
-	EndsAt time.Time         `json:"endsAt"`
+	ID       uuid.UUID         `json:"id" format:"uuid"`
+	Length   model.CycleLength `json:"length" enum:"daily,weekly,fortnightly"`
+	EndsAt   time.Time         `json:"endsAt"`
+	Timezone string            `json:"timezone"`
 }
 
 // CycleProgress is a member's counted attempts against the cycle's requirement and goal.
@@ -86,7 +87,7 @@ func (r *router) getStaffHome(ctx context.Context, c caller, _ *noInput) (StaffH
 	}
 	cycle, entry := view.Cycle, view.Entry
 	return StaffHome{
-		Cycle: HomeCycle{ID: cycle.ID, Length: cycle.CycleLength, EndsAt: cycle.EndsAt},
+		Cycle: HomeCycle{ID: cycle.ID, Length: cycle.CycleLength, EndsAt: cycle.EndsAt, Timezone: cycle.Timezone},
 		Progress: CycleProgress{
 			CompletedCount: entry.QuizCount, RequiredCount: leaderboard.ComputeRequiredCount(cycle),
 			CorrectCount: entry.CorrectCount, AnswerCount: entry.AnswerCount, AccuracyGoal: cycle.AccuracyGoal,
