@@ -1,5 +1,18 @@
 components:
   schemas:
+    AddStarterPacksRequest:
+      additionalProperties: false
+      properties:
+        packIds:
+          items:
+            type: string
+          maxItems: 20
+          minItems: 1
+          type: array
+          uniqueItems: true
+      required:
+        - packIds
+      type: object
     AskAssistantRequest:
       additionalProperties: false
       properties:
@@ -287,6 +300,23 @@ components:
         - draftCount
         - needsReviewCount
         - openReportCount
+      type: object
+    CopyQuizzesRequest:
+      additionalProperties: false
+      properties:
+        quizIds:
+          items:
+            type: string
+          maxItems: 200
+          minItems: 1
+          type: array
+          uniqueItems: true
+        targetTeamId:
+          format: uuid
+          type: string
+      required:
+        - targetTeamId
+        - quizIds
       type: object
     CreateTeamRequest:
       additionalProperties: false
@@ -701,6 +731,51 @@ components:
         - length
         - endsAt
         - timezone
+      type: object
+    ImportPreview:
+      additionalProperties: false
+      properties:
+        rows:
+          items:
+            $ref: "#/components/schemas/ImportRow"
+          type: array
+      required:
+        - rows
+      type: object
+    ImportRow:
+      additionalProperties: false
+      properties:
+        answer:
+          type: boolean
+        number:
+          format: int64
+          type: integer
+        problem:
+          description: Why the row is skipped.
+          enum:
+            - statement_missing
+            - statement_too_long
+            - answer_invalid
+            - explanation_too_long
+            - topic_too_long
+            - translation_invalid
+            - language_invalid
+            - status_invalid
+            - extra_cells
+            - garbled_text
+            - duplicate
+          type: string
+        sheetName:
+          type: string
+        statement:
+          type: string
+        topicName:
+          type: string
+      required:
+        - number
+        - statement
+        - answer
+        - topicName
       type: object
     JoinTeamRequest:
       additionalProperties: false
@@ -1762,6 +1837,73 @@ components:
         - quizzes
         - review
       type: object
+    StarterPack:
+      additionalProperties: false
+      properties:
+        added:
+          type: boolean
+        description:
+          type: string
+        id:
+          type: string
+        quizzes:
+          items:
+            $ref: "#/components/schemas/StarterPackQuiz"
+          type: array
+        suggested:
+          description: The pack suits the team's restaurant type.
+          type: boolean
+        title:
+          type: string
+      required:
+        - id
+        - title
+        - description
+        - suggested
+        - added
+        - quizzes
+      type: object
+    StarterPackList:
+      additionalProperties: false
+      properties:
+        edition:
+          description: The regulation that explanations cite.
+          type: string
+        items:
+          items:
+            $ref: "#/components/schemas/StarterPack"
+          type: array
+      required:
+        - edition
+        - items
+      type: object
+    StarterPackQuestion:
+      additionalProperties: false
+      properties:
+        answer:
+          type: boolean
+        explanation:
+          type: string
+        statement:
+          type: string
+      required:
+        - statement
+        - answer
+        - explanation
+      type: object
+    StarterPackQuiz:
+      additionalProperties: false
+      properties:
+        questions:
+          items:
+            $ref: "#/components/schemas/StarterPackQuestion"
+          type: array
+        title:
+          type: string
+      required:
+        - title
+        - questions
+      type: object
     SubmitAttemptRequest:
       additionalProperties: false
       properties:
@@ -2024,6 +2166,19 @@ components:
           type: string
       required:
         - name
+      type: object
+    TransferResult:
+      additionalProperties: false
+      properties:
+        questionCount:
+          format: int64
+          type: integer
+        quizCount:
+          format: int64
+          type: integer
+      required:
+        - questionCount
+        - quizCount
       type: object
     TranslationDraft:
       additionalProperties: false
@@ -3639,6 +3794,176 @@ paths:
         - overview
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/question-export:
+    get:
+      operationId: exportQuestions
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/octet-stream:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+          description: OK
+          headers:
+            Content-Disposition:
+              schema:
+                type: string
+            Content-Type:
+              schema:
+                type: string
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Download the questions in the import format
+      tags:
+        - transfer
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/question-import:
+    post:
+      operationId: importQuestions
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          multipart/form-data:
+            encoding:
+              file:
+                contentType: application/octet-stream
+            schema:
+              properties:
+                file:
+                  contentEncoding: binary
+                  contentMediaType: application/octet-stream
+                  format: binary
+                  type: string
+              required:
+                - file
+              type: object
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TransferResult"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Import the rows that have no problem
+      tags:
+        - transfer
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/question-import/preview:
+    post:
+      operationId: previewImport
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          multipart/form-data:
+            encoding:
+              file:
+                contentType: application/octet-stream
+            schema:
+              properties:
+                file:
+                  contentEncoding: binary
+                  contentMediaType: application/octet-stream
+                  format: binary
+                  type: string
+              required:
+                - file
+              type: object
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportPreview"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Check a CSV or XLSX file row by row
+      tags:
+        - transfer
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/question-import/template:
+    get:
+      operationId: getImportTemplate
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/octet-stream:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+          description: OK
+          headers:
+            Content-Disposition:
+              schema:
+                type: string
+            Content-Type:
+              schema:
+                type: string
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Download the import template
+      tags:
+        - transfer
+      x-access: admin
+      x-requires-pro: false
   /teams/{teamId}/question-reports:
     get:
       operationId: listQuestionReports
@@ -4001,6 +4326,42 @@ paths:
         - content
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/quiz-copies:
+    post:
+      operationId: copyQuizzes
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CopyQuizzesRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TransferResult"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Copy quizzes to another team
+      tags:
+        - transfer
+      x-access: admin
+      x-requires-pro: false
   /teams/{teamId}/quizzes:
     get:
       operationId: listQuizzes
@@ -4268,6 +4629,71 @@ paths:
         - overview
       x-access: admin
       x-requires-pro: false
+  /teams/{teamId}/starter-packs:
+    get:
+      operationId: listStarterPacks
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StarterPackList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the starter packs with their questions
+      tags:
+        - transfer
+      x-access: admin
+      x-requires-pro: false
+    post:
+      operationId: addStarterPacks
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AddStarterPacksRequest"
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TransferResult"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Add packs and activate their quizzes
+      tags:
+        - transfer
+      x-access: admin
+      x-requires-pro: false
   /teams/{teamId}/team-map:
     get:
       operationId: getTeamMap
@@ -4440,6 +4866,71 @@ paths:
       summary: Merge a topic into another
       tags:
         - content
+      x-access: admin
+      x-requires-pro: false
+  /teams/{teamId}/training-record:
+    get:
+      operationId: exportTrainingRecord
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - description: First day, in the team's timezone.
+          explode: false
+          in: query
+          name: from
+          required: true
+          schema:
+            description: First day, in the team's timezone.
+            format: date
+            type: string
+        - description: Last day, inclusive.
+          explode: false
+          in: query
+          name: to
+          required: true
+          schema:
+            description: Last day, inclusive.
+            format: date
+            type: string
+        - description: Omit for the whole team.
+          explode: false
+          in: query
+          name: memberId
+          schema:
+            description: Omit for the whole team.
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/octet-stream:
+              schema:
+                contentMediaType: application/octet-stream
+                format: binary
+                type: string
+          description: OK
+          headers:
+            Content-Disposition:
+              schema:
+                type: string
+            Content-Type:
+              schema:
+                type: string
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Download the attempts of a date range
+      tags:
+        - transfer
       x-access: admin
       x-requires-pro: false
   /teams/{teamId}/translation-drafts:

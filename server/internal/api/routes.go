@@ -14,24 +14,28 @@ import (
 	"truebite.app/server/internal/overview"
 	"truebite.app/server/internal/realtime"
 	"truebite.app/server/internal/team"
+	"truebite.app/server/internal/trainingrecord"
+	"truebite.app/server/internal/transfer"
 )
 
 // Services are the services that the handlers call.
 type Services struct {
-	PublicURL     string
-	Hub           *realtime.Hub
-	Accounts      *account.Service
-	Teams         *team.Service
-	Notifications *notification.Service
-	Billing       *billing.Service
-	Cycles        *cycle.Service
-	Leaderboards  *leaderboard.Service
-	Content       *content.Service
-	Attempts      *attempt.Service
-	Home          *home.Service
-	Knowledge     *knowledge.Service
-	Overview      *overview.Service
-	Assistant     *assistant.Service
+	PublicURL       string
+	Hub             *realtime.Hub
+	Accounts        *account.Service
+	Teams           *team.Service
+	Notifications   *notification.Service
+	Billing         *billing.Service
+	Cycles          *cycle.Service
+	Leaderboards    *leaderboard.Service
+	Content         *content.Service
+	Attempts        *attempt.Service
+	Home            *home.Service
+	Knowledge       *knowledge.Service
+	Overview        *overview.Service
+	Assistant       *assistant.Service
+	Transfer        *transfer.Service
+	TrainingRecords *trainingrecord.Service
 }
 
 func (r *router) registerRoutes() {
@@ -52,6 +56,8 @@ func (r *router) registerRoutes() {
 	r.withTag("knowledge").registerKnowledgeMapRoutes()
 	r.withTag("knowledge").registerMistakeRoutes()
 	r.withTag("overview").registerOverviewRoutes()
+	r.withTag("transfer").registerStarterPackRoutes()
+	r.withTag("transfer").registerTransferRoutes()
 	r.withTag("assistant").registerAssistantRoutes()
 	r.withTag("gaps").registerGapRoutes()
 }

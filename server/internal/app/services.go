@@ -17,6 +17,8 @@ import (
 	"truebite.app/server/internal/ratelimit"
 	"truebite.app/server/internal/realtime"
 	"truebite.app/server/internal/team"
+	"truebite.app/server/internal/trainingrecord"
+	"truebite.app/server/internal/transfer"
 )
 
 func buildServices(resources infra.Resources, deps Dependencies) api.Services {
@@ -34,5 +36,7 @@ func buildServices(resources infra.Resources, deps Dependencies) api.Services {
 	s.Assistant = assistant.NewService(resources, deps.TextModel, s.Notifications)
 	s.Knowledge = knowledge.NewService(resources)
 	s.Overview = overview.NewService(resources, s.Knowledge, s.Notifications)
+	s.Transfer = transfer.NewService(resources, s.Content)
+	s.TrainingRecords = trainingrecord.NewService(resources)
 	return s
 }

@@ -8,6 +8,8 @@ import (
 	"io/fs"
 
 	"go.yaml.in/yaml/v3"
+
+	"truebite.app/server/internal/model"
 )
 
 // Edition is the regulation that Question.Section refers to.
@@ -20,6 +22,14 @@ var packFiles embed.FS
 type Text struct {
 	English string `yaml:"en"`
 	Spanish string `yaml:"es"`
+}
+
+// Localize returns the text in language.
+func (t Text) Localize(language model.Language) string {
+	if language == model.Spanish {
+		return t.Spanish
+	}
+	return t.English
 }
 
 // Pack is a set of quizzes on one topic.

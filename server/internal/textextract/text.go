@@ -25,11 +25,10 @@ var (
 // readText reads plain text. It understands Markdown headings and tables, tab-separated
 // rows, underlined or upper-case headings, and paragraphs wrapped at a fixed width.
 func readText(content []byte) ([]Block, error) {
-	text, err := decodeText(content)
+	text, err := DecodeText(content)
 	if err != nil {
 		return nil, newError(ReasonDamaged, "decode text: %v", err)
 	}
-	text = lineBreakReplacer.Replace(text)
 	if strings.Count(text, "\n") > 2*maxBlockCount {
 		return nil, newError(ReasonTooLarge, "file has more than %d lines", 2*maxBlockCount)
 	}
@@ -47,7 +46,8 @@ func readText(content []byte) ([]Block, error) {
 	return blocks, nil
 }
 
-func decodeText(content []byte) (string, error) {
+// DecodeText converts a text file to UTF-8 with LF line breaks and no byte order mark.
+func DecodeText(content []byte) (string, error) {
 	if len(content) == 0 {
 		return "", nil
 	}
@@ -56,7 +56,7 @@ func decodeText(content []byte) (string, error) {
 		return "", err
 	}
 	text, err := io.ReadAll(reader)
-	return string(text), err
+	return lineBreakReplacer.Replace(string(text)), err
 }
 
 // parseTextLines turns a run of non-blank lines into blocks.
