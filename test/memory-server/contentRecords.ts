@@ -14,7 +14,7 @@ export function buildTopic(
   values: Partial<Schemas['Topic']> = {},
 ): Schemas['Topic'] {
   return {
-    id: createId(),
+    id: createId('topic'),
     name: 'Closing',
     language: 'en',
     translatedName: '',
@@ -27,13 +27,13 @@ export function buildQuestion(
   values: Partial<Schemas['Question']> = {},
 ): Schemas['Question'] {
   return {
-    id: createId(),
+    id: createId('question'),
     statement: 'Fryers are drained while the oil is hot.',
     answer: false,
     explanation: 'Let the oil cool first.',
     status: 'approved',
     revision: 1,
-    topicId: createId(),
+    topicId: createId('topic'),
     topicName: 'Closing',
     language: 'en',
     translatedStatement: '',
@@ -55,7 +55,7 @@ export function buildQuiz(
   values: Partial<Schemas['Quiz']> = {},
 ): Schemas['Quiz'] {
   return {
-    id: createId(),
+    id: createId('quiz'),
     title: 'Closing checklist',
     language: 'en',
     translatedTitle: '',
@@ -71,7 +71,7 @@ export function buildQuestionReport(
   values: Partial<Schemas['QuestionReport']> = {},
 ): Schemas['QuestionReport'] {
   return {
-    id: createId(),
+    id: createId('report'),
     question: buildQuestion(),
     reason: 'outdated',
     comment: '',

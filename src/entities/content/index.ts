@@ -1,4 +1,4 @@
 export {getOtherLanguage} from './model/getOtherLanguage';
-export {loadNextPage, offsetPaging} from './model/offsetPaging';
+export {loadNextPage, mergePages} from './model/offsetPaging';
 export {useContentMutation} from './model/useContentMutation';
 export {useContentSummary} from './model/useContentSummary';

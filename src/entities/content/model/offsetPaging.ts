@@ -3,11 +3,13 @@ import type {InfiniteData} from '@tanstack/react-query';
 interface Page<Item> {
   items: Item[];
   totalCount: number;
-  nextOffset?: number;
 }
 
-/** An insertion between two requests shifts the offsets, so ids are deduplicated. */
-function mergePages<Item extends {id: string}>({
+/**
+ * Joins the pages of an infinite query. An insertion between two requests
+ * shifts the offsets, so items are deduplicated by id.
+ */
+export function mergePages<Item extends {id: string}>({
   pages,
 }: InfiniteData<Page<Item>>): Page<Item> {
   const itemsById = new Map(
@@ -15,13 +17,6 @@ function mergePages<Item extends {id: string}>({
   );
   return {items: [...itemsById.values()], totalCount: pages[0].totalCount};
 }
-
-/** The `useInfiniteQuery` options for a list that the server pages by offset. */
-export const offsetPaging = {
-  initialPageParam: 0,
-  getNextPageParam: (page: {nextOffset?: number}) => page.nextOffset,
-  select: mergePages,
-};
 
 /** The `onEndReached` handler of a list backed by an infinite query. */
 export function loadNextPage(query: {

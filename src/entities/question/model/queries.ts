@@ -4,7 +4,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import {buildTeamKey, useApi, type Schemas} from '../../../shared/api';
-import {offsetPaging, useContentMutation} from '../../content';
+import {mergePages, useContentMutation} from '../../content';
 import {useActiveTeam} from '../../team';
 import type {Question, QuestionFilter} from './types';
 import {useDebouncedValue} from './useDebouncedValue';
@@ -29,7 +29,9 @@ export function useQuestions(filter: QuestionFilter = {}) {
         query: {...query, offset},
         signal,
       }),
-    ...offsetPaging,
+    initialPageParam: 0,
+    getNextPageParam: page => page.nextOffset,
+    select: mergePages,
     placeholderData: keepPreviousData,
     meta: search ? {persistence: 'none'} : undefined,
   });

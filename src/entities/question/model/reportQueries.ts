@@ -1,6 +1,6 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {buildTeamKey, useApi} from '../../../shared/api';
-import {offsetPaging, useContentMutation} from '../../content';
+import {mergePages, useContentMutation} from '../../content';
 import {useActiveTeam} from '../../team';
 
 export function useQuestionReports() {
@@ -14,7 +14,9 @@ export function useQuestionReports() {
         query: {offset},
         signal,
       }),
-    ...offsetPaging,
+    initialPageParam: 0,
+    getNextPageParam: page => page.nextOffset,
+    select: mergePages,
   });
 }
 

@@ -1,6 +1,6 @@
 import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import {buildTeamKey, useApi, type Schemas} from '../../../shared/api';
-import {offsetPaging, useContentMutation} from '../../content';
+import {mergePages, useContentMutation} from '../../content';
 import {useActiveTeam} from '../../team';
 
 export type Quiz = Schemas['Quiz'];
@@ -17,7 +17,9 @@ export function useQuizzes() {
         query: {offset},
         signal,
       }),
-    ...offsetPaging,
+    initialPageParam: 0,
+    getNextPageParam: page => page.nextOffset,
+    select: mergePages,
   });
 }
 

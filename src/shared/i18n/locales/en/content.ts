@@ -70,6 +70,7 @@ export const content = {
     editTitle: 'Edit question',
     statement: 'Statement',
     statementPlaceholder: 'The Caesar dressing contains anchovies.',
+    gapHint: 'Write a statement that is true or false, not a question.',
     answer: 'Correct answer',
     explanation: 'Explanation (optional)',
     explanationPlaceholder: 'What staff read right after they answer',

@@ -78,6 +78,7 @@ export const content: typeof english = {
     editTitle: 'Editar pregunta',
     statement: 'Afirmación',
     statementPlaceholder: 'El aderezo César lleva anchoas.',
+    gapHint: 'Escribe una afirmación verdadera o falsa, no una pregunta.',
     answer: 'Respuesta correcta',
     explanation: 'Explicación (opcional)',
     explanationPlaceholder: 'Lo que el personal lee al responder',

@@ -1,0 +1,1 @@
+export {QuestionForm} from './ui/QuestionForm';
