@@ -1,4 +1,11 @@
 components:
+  responses:
+    SocketMessage:
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/SocketMessage"
+      description: A text frame of the WebSocket at GET /ws.
   schemas:
     AddStarterPacksRequest:
       additionalProperties: false
@@ -1267,6 +1274,35 @@ components:
       required:
         - items
       type: object
+    Push:
+      additionalProperties: false
+      properties:
+        body:
+          type: string
+        eventKey:
+          type: string
+        kind:
+          enum:
+            - quiz_due
+            - reminder
+            - manager_reminder
+            - winner
+            - gap_reported
+            - gap_resolved
+            - member_joined
+            - question_reported
+            - document_failed
+          type: string
+        targetId:
+          type: string
+        title:
+          type: string
+      required:
+        - eventKey
+        - kind
+        - title
+        - body
+      type: object
     PushTokenRequest:
       additionalProperties: false
       properties:
@@ -1813,6 +1849,29 @@ components:
         - displayName
         - email
         - password
+      type: object
+    SocketMessage:
+      additionalProperties: false
+      properties:
+        push:
+          $ref: "#/components/schemas/Push"
+        resources:
+          items:
+            enum:
+              - team
+              - content
+              - progress
+              - knowledge
+              - documents
+              - gaps
+              - notifications
+            type: string
+          type: array
+        teamId:
+          type: string
+      required:
+        - teamId
+        - resources
       type: object
     StaffHome:
       additionalProperties: false

@@ -18,7 +18,7 @@ const file = {
 it('shares text through the system sheet', async () => {
   const share = jest
     .spyOn(Share, 'share')
-    .mockResolvedValue({action: 'sharedAction', activityType: null});
+    .mockResolvedValue({action: 'sharedAction', activityType: undefined});
 
   await sharing.shareText('Join us');
 

@@ -6,6 +6,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/danielgtaylor/huma/v2"
 	"github.com/gofiber/contrib/v3/websocket"
 	"github.com/gofiber/fiber/v3"
 	"github.com/google/uuid"
@@ -23,8 +24,14 @@ const (
 	socketUserLocal    = "userId"
 )
 
+// documentSocketMessage adds the message as a response component, because huma omits unreferenced schemas.
 func (r *router) documentSocketMessage() {
-	r.api.OpenAPI().Components.Schemas.Schema(reflect.TypeFor[realtime.SocketMessage](), true, "")
+	components := r.api.OpenAPI().Components
+	schema := components.Schemas.Schema(reflect.TypeFor[realtime.SocketMessage](), true, "")
+	components.Responses = map[string]*huma.Response{"SocketMessage": {
+		Description: "A text frame of the WebSocket at GET /ws.",
+		Content:     map[string]*huma.MediaType{"application/json": {Schema: schema}},
+	}}
 }
 
 func (r *router) registerSocket(server *fiber.App) {
