@@ -12,6 +12,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Testing Library adds a glyph to its control's name although it is aria-hidden.
+jest.mock('@react-native-vector-icons/material-design-icons/static', () => ({
+  MaterialDesignIcons: 'MaterialDesignIcons',
+}));
+
 // The query cache's eviction timers run for days and must not keep Jest alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) =>

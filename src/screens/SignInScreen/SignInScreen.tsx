@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {useSession} from '../../entities/session';
 import {SignInForm} from '../../features/authenticate';
 import {PendingInviteBanner} from '../../features/open-link';
 import type {StackScreenProps} from '../../shared/navigation';
 import {
+  Banner,
   Button,
   Column,
   Logo,
@@ -15,6 +17,7 @@ import {
 export function SignInScreen({navigation}: StackScreenProps<'SignIn'>) {
   const styles = useStyles();
   const {t} = useTranslation(['auth', 'common']);
+  const {hasExpired} = useSession();
   return (
     <Screen>
       <Column gap="xxl" justify="center" style={styles.main}>
@@ -29,6 +32,9 @@ export function SignInScreen({navigation}: StackScreenProps<'SignIn'>) {
             </Text>
           </Column>
         </Column>
+        {hasExpired && (
+          <Banner tone="warning" message={t('signIn.sessionEnded')} />
+        )}
         <PendingInviteBanner />
         <SignInForm />
       </Column>

@@ -21,7 +21,9 @@ export function createQueryClient(): QueryClient {
     if (hasStatus(error, 402, 403, 404)) {
       void queryClient.invalidateQueries({
         queryKey: teamListKey,
-        fetchStatus: 'idle',
+        // Excludes a running fetch, and a refusal of the team list itself.
+        predicate: ({state}) =>
+          state.fetchStatus === 'idle' && state.error !== error,
       });
     }
   }

@@ -15,16 +15,7 @@ function useSessionContext() {
 export function useSession() {
   const {store, state} = useSessionContext();
   const {signIn, signOut, deleteAccount, updateUser} = store;
-  const {user, cache, isPasswordRevoked} = state;
-  return {
-    user,
-    cache,
-    isPasswordRevoked,
-    signIn,
-    signOut,
-    deleteAccount,
-    updateUser,
-  };
+  return {...state, signIn, signOut, deleteAccount, updateUser};
 }
 
 /** Returns the signed-in user, and throws when nobody is signed in. */

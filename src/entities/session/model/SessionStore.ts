@@ -5,20 +5,22 @@ import {
   type ApiConnection,
   type Schemas,
 } from '../../../shared/api';
-import type {Services} from '../../../shared/services';
+import {
+  eraseCredentials,
+  readCredentials,
+  saveRefreshToken,
+  saveUser,
+  type Credentials,
+  type Storages,
+} from './credentials';
 import type {SessionState, SignOutHandler, User} from './types';
 import {buildUserStorageKey, removeByPrefix, SessionCache} from './userStorage';
-
-const REFRESH_TOKEN_KEY = 'refreshToken';
-const USER_KEY = 'user';
 
 const discardingStorage = {
   getItem: async () => null,
   setItem: async () => {},
   removeItem: async () => {},
 };
-
-type Storages = Pick<Services, 'secureStorage' | 'keyValueStorage'>;
 
 interface OpenSession {
   userId: string;
@@ -55,13 +57,10 @@ export class SessionStore {
 
   /** Reopens the stored session without a network call. */
   async restore() {
-    const [refreshToken, user] = await Promise.all([
-      // A keychain that was restored to another device cannot be decrypted.
-      this.storages.secureStorage.getItem(REFRESH_TOKEN_KEY).catch(() => null),
-      this.storages.keyValueStorage.getItem(USER_KEY),
-    ]);
-    if (refreshToken && user) {
-      this.open({refreshToken, user: JSON.parse(user)});
+    // A keychain that was restored to another device cannot be decrypted.
+    const stored = await readCredentials(this.storages).catch(() => null);
+    if (stored) {
+      this.open(stored);
     } else {
       this.showSignedOut();
     }
@@ -69,11 +68,8 @@ export class SessionStore {
 
   signIn = async (session: Schemas['Session']) => {
     await this.signOut();
-    await this.storages.secureStorage.setItem(
-      REFRESH_TOKEN_KEY,
-      session.refreshToken,
-    );
-    await this.saveUser(session.user);
+    await saveRefreshToken(this.storages, session.refreshToken);
+    await saveUser(this.storages, session.user);
     this.open(session);
   };
 
@@ -102,20 +98,18 @@ export class SessionStore {
   updateUser = async (user: User) => {
     if (this.state && this.session?.userId === user.id) {
       this.setState({...this.state, user});
-      await this.saveUser(user);
+      await saveUser(this.storages, user);
     }
   };
 
-  private open(
-    session: Partial<Schemas['Session']> & {user: User; refreshToken: string},
-  ) {
-    const {user, passwordRevoked = false} = session;
+  private open(session: Partial<Schemas['Session']> & Credentials) {
+    const {user, passwordRevoked} = session;
     const cache = new SessionCache(this.storages.keyValueStorage, user.id);
     const tokens = new TokenManager({
       accessToken: session.accessToken,
       refreshToken: session.refreshToken,
       rotateTokens: refreshToken => this.rotateTokens(refreshToken),
-      onUnauthorized: () => void this.close(),
+      onUnauthorized: () => void this.close({hasExpired: true}),
     });
     const api = createApiClient(this.connection, tokens);
     this.session = {userId: user.id, tokens, cache};
@@ -123,7 +117,7 @@ export class SessionStore {
   }
 
   /** Returns the last refresh token of the session, if one was open. */
-  private async close() {
+  private async close({hasExpired = false} = {}) {
     const {session, storages} = this;
     if (!session) {
       return undefined;
@@ -134,10 +128,9 @@ export class SessionStore {
     );
     const refreshToken = await session.tokens.close();
     await Promise.all([
-      storages.secureStorage.removeItem(REFRESH_TOKEN_KEY),
-      storages.keyValueStorage.removeItem(USER_KEY),
+      eraseCredentials(storages),
       session.cache.destroy(),
-    ]).finally(() => this.showSignedOut());
+    ]).finally(() => this.showSignedOut(hasExpired));
     return refreshToken;
   }
 
@@ -145,27 +138,17 @@ export class SessionStore {
     const session = await this.anonymousApi.post('/auth/refresh', {
       body: {refreshToken},
     });
-    await this.storages.secureStorage.setItem(
-      REFRESH_TOKEN_KEY,
-      session.refreshToken,
-    );
+    await saveRefreshToken(this.storages, session.refreshToken);
     await this.updateUser(session.user);
     return session;
   }
 
-  private saveUser(user: User) {
-    return this.storages.keyValueStorage.setItem(
-      USER_KEY,
-      JSON.stringify(user),
-    );
-  }
-
-  private showSignedOut() {
+  private showSignedOut(hasExpired = false) {
     this.setState({
       user: null,
       api: this.anonymousApi,
       cache: discardingStorage,
-      isPasswordRevoked: false,
+      hasExpired,
     });
   }
 

@@ -12,5 +12,7 @@ export interface SessionState {
   /** Storage that is cleared when the session ends. */
   cache: SecureStorage;
   /** True when signing in removed the account's earlier password. */
-  isPasswordRevoked: boolean;
+  isPasswordRevoked?: boolean;
+  /** True when the server, not the user, ended the last session. */
+  hasExpired?: boolean;
 }

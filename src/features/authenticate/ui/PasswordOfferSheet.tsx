@@ -11,7 +11,7 @@ export function PasswordOfferSheet() {
   const {t} = useTranslation('auth');
   const api = useApi();
   const user = useCurrentUser();
-  const {isPasswordRevoked, updateUser} = useSession();
+  const {isPasswordRevoked = false, updateUser} = useSession();
   const {showMessage} = useSnackbar();
   const [isVisible, setIsVisible] = useState(isPasswordRevoked);
   const form = useForm({defaultValues: {password: ''}});

@@ -14,6 +14,7 @@ export const auth = {
     submit: 'Sign in',
     forgotPassword: 'Forgot password?',
     requestLink: 'E-mail me a sign-in link',
+    sessionEnded: 'You were signed out. Sign in again to continue.',
     newHere: 'New here?',
     createAccount: 'Create an account',
   },

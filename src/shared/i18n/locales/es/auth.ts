@@ -16,6 +16,7 @@ export const auth: typeof english = {
     submit: 'Entrar',
     forgotPassword: '¿Olvidaste tu contraseña?',
     requestLink: 'Recibir un enlace por correo',
+    sessionEnded: 'Tu sesión se cerró. Entra de nuevo para continuar.',
     newHere: '¿Primera vez?',
     createAccount: 'Crea una cuenta',
   },
