@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useHome} from '../../entities/home';
 import {useCurrentUser} from '../../entities/session';
 import {TeamHeader} from '../../entities/team';
+import {NotificationBell} from '../../features/receive-notifications';
 import {getFirstName} from '../../shared/lib';
 import {QueryView, Screen, Skeleton} from '../../shared/ui';
 import {HomeList} from './components/HomeList';
@@ -11,7 +12,10 @@ export function StaffHomeScreen() {
   const {displayName} = useCurrentUser();
   const query = useHome();
   const header = (
-    <TeamHeader title={t('greeting', {name: getFirstName(displayName)})} />
+    <TeamHeader
+      title={t('greeting', {name: getFirstName(displayName)})}
+      actions={<NotificationBell />}
+    />
   );
   return (
     <Screen scroll={false} header={header}>

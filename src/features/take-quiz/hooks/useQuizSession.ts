@@ -25,7 +25,18 @@ export function useQuizSession(opened: LocalAttempt, onFinish: () => void) {
   const lastAnsweredIndex = useRef(-1);
   const card = attempt.cards[current.index];
 
-  async function answerCard(given: boolean) {
+  async function saveAndReveal(answered: LocalAttempt, isCorrect: boolean) {
+    // A preview is never resumed, so only its Results screen needs it.
+    if (answered.mode !== 'preview' || isFinished(answered)) {
+      await store
+        .saveAttempt(answered)
+        .catch(() => showMessage(t('saveFailed')));
+    }
+    setAttempt(answered);
+    haptics.trigger(isCorrect ? 'success' : 'error');
+  }
+
+  function answerCard(given: boolean) {
     if (lastAnsweredIndex.current >= current.index) {
       return;
     }
@@ -37,15 +48,10 @@ export function useQuizSession(opened: LocalAttempt, onFinish: () => void) {
       answeredAt: new Date().toISOString(),
       durationMs: measureCardDurationMs(current.shownAtMs),
     };
-    const answered = {...attempt, answers: [...attempt.answers, answer]};
-    // A preview is never resumed, so only its Results screen needs it.
-    if (answered.mode !== 'preview' || isFinished(answered)) {
-      await store
-        .saveAttempt(answered)
-        .catch(() => showMessage(t('saveFailed')));
-    }
-    setAttempt(answered);
-    haptics.trigger(given === card.answer ? 'success' : 'error');
+    void saveAndReveal(
+      {...attempt, answers: [...attempt.answers, answer]},
+      given === card.answer,
+    );
   }
 
   function advance() {

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {listVerdicts, type LocalAttempt} from '../../../entities/attempt';
+import {ReportQuestionButton} from '../../../features/report-question';
 import {
   AnswerChip,
   Banner,
@@ -29,6 +30,9 @@ export function MissedCards({attempt}: {attempt: LocalAttempt}) {
             <Text variant="small" color="textSecondary">
               {explanation}
             </Text>
+          )}
+          {attempt.mode !== 'preview' && (
+            <ReportQuestionButton questionId={questionId} />
           )}
         </Card>
       ))}

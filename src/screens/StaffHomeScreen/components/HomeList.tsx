@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {MergedHome} from '../../../entities/home';
+import {NotificationBanner} from '../../../features/receive-notifications';
 import {SyncBanners} from '../../../features/sync-attempts';
 import {Banner, EmptyState, List, SectionTitle} from '../../../shared/ui';
 import {ProgressCard} from './ProgressCard';
@@ -35,7 +36,10 @@ export function HomeList({home, onRefresh}: Props) {
     </>
   );
   const footer = (
-    <>{review.cards.length > 0 && <ReviewRow review={review} />}</>
+    <>
+      {review.cards.length > 0 && <ReviewRow review={review} />}
+      <NotificationBanner />
+    </>
   );
   return (
     <List

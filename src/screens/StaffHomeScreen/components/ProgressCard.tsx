@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {useCycleText} from '../../../entities/cycle';
 import {formatRank} from '../../../entities/home';
 import type {Schemas} from '../../../shared/api';
-import {formatPercent, formatTimeLeft, getFraction} from '../../../shared/lib';
+import {formatPercent, getFraction} from '../../../shared/lib';
 import {
   Column,
   makeStyles,
@@ -40,6 +41,7 @@ type Props = Pick<Schemas['StaffHome'], 'cycle' | 'progress'>;
 export function ProgressCard({cycle, progress}: Props) {
   const {t} = useTranslation('home');
   const styles = useStyles();
+  const {formatEndsAt} = useCycleText();
   const {requiredCount, rank} = progress;
   const completedCount = Math.min(progress.completedCount, requiredCount);
   return (
@@ -62,7 +64,7 @@ export function ProgressCard({cycle, progress}: Props) {
             })}
           </Text>
           <Text variant="small" color="onFill">
-            {formatTimeLeft(cycle.endsAt)}
+            {formatEndsAt(cycle)}
           </Text>
         </Column>
       </Row>
