@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/knowledge"
 )
 
@@ -47,7 +48,7 @@ type TopicQuestionPage struct {
 	MemberName string              `json:"memberName"`
 	Topic      TopicKnowledge      `json:"topic"`
 	Items      []QuestionKnowledge `json:"items"`
-	NextOffset *int                `json:"nextOffset,omitempty"`
+	PageInfo
 }
 
 // TeamMapTopic is a column of the team map with the staff average.
@@ -85,7 +86,7 @@ type SubjectInput struct {
 
 type topicQuestionsInput struct {
 	SubjectInput
-	OffsetInput
+	PageQuery
 	TopicID uuid.UUID `path:"topicId" format:"uuid"`
 }
 
@@ -112,12 +113,12 @@ func (r *router) getKnowledgeMap(ctx context.Context, c caller, input *SubjectIn
 }
 
 func (r *router) listTopicQuestions(ctx context.Context, c caller, input *topicQuestionsInput) (TopicQuestionPage, error) {
-	page, err := r.services.Knowledge.ListTopicQuestions(ctx, c.buildReader(), input.MemberID, input.TopicID, input.Offset)
+	page, err := r.services.Knowledge.ListTopicQuestions(ctx, c.buildReader(), input.MemberID, input.TopicID, content.PageRange(input.PageQuery))
 	return TopicQuestionPage{
 		MemberName: page.Member.DisplayName,
 		Topic:      buildTopicKnowledge(page.Topic, page.AccuracyGoal),
 		Items:      mapSlice(page.Items, func(question knowledge.Question) QuestionKnowledge { return QuestionKnowledge(question) }),
-		NextOffset: page.NextOffset,
+		PageInfo:   buildPageInfo(input.PageQuery, page.Page),
 	}, err
 }
 

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"truebite.app/server/internal/leaderboard"
 	"truebite.app/server/internal/model"
 	"truebite.app/server/internal/overview"
 )
@@ -14,6 +15,7 @@ import (
 type HistoryCycle struct {
 	MemberResult
 	StartsAt time.Time `json:"startsAt"`
+	EndsAt   time.Time `json:"endsAt"`
 }
 
 // HistoryAttempt is one finished quiz or review deck.
@@ -45,9 +47,7 @@ func (r *router) getMemberHistory(ctx context.Context, c caller, input *memberHi
 	result := MemberHistory{
 		DisplayName: history.DisplayName,
 		JoinedAt:    history.JoinedAt,
-		Cycles: mapSlice(history.Cycles, func(cycle overview.CycleResult) HistoryCycle {
-			return HistoryCycle{MemberResult: buildMemberResult(cycle.Standing, *cycle.FinalStatus, cycle.FinalRank), StartsAt: cycle.StartsAt}
-		}),
+		Cycles:      mapSlice(history.Cycles, buildHistoryCycle),
 		Attempts: mapSlice(history.Attempts, func(attempt overview.Attempt) HistoryAttempt {
 			return HistoryAttempt{
 				ID: attempt.ID, QuizTitle: attempt.Quiz.LocalizeTitle(c.Language), Kind: attempt.Kind, CorrectCount: attempt.CorrectCount,
@@ -59,4 +59,11 @@ func (r *router) getMemberHistory(ctx context.Context, c caller, input *memberHi
 		result.Current = new(buildOverviewMember(*history.Current))
 	}
 	return result, err
+}
+
+func buildHistoryCycle(result overview.CycleResult) HistoryCycle {
+	return HistoryCycle{
+		MemberResult: buildMemberResult(result.Standing, leaderboard.ComputeRequiredCount(result.Cycle), *result.FinalStatus, result.FinalRank),
+		StartsAt:     result.Cycle.StartsAt, EndsAt: result.Cycle.EndsAt,
+	}
 }

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/knowledge"
 )
 
@@ -21,18 +22,13 @@ type Mistake struct {
 
 // MistakePage is a page of mistakes, highest error rate first.
 type MistakePage struct {
-	Items      []Mistake `json:"items"`
-	NextOffset *int      `json:"nextOffset,omitempty"`
-}
-
-// OffsetInput selects a page by the previous page's nextOffset.
-type OffsetInput struct {
-	Offset int `query:"offset" minimum:"0" maximum:"100000"`
+	Items []Mistake `json:"items"`
+	PageInfo
 }
 
 type memberMistakesInput struct {
 	SubjectInput
-	OffsetInput
+	PageQuery
 }
 
 func (r *router) registerMistakeRoutes() {
@@ -41,13 +37,13 @@ func (r *router) registerMistakeRoutes() {
 }
 
 func (r *router) listMistakes(ctx context.Context, c caller, input *memberMistakesInput) (MistakePage, error) {
-	page, err := r.services.Knowledge.ListMemberMistakes(ctx, c.buildReader(), input.MemberID, input.Offset)
-	return MistakePage{Items: buildMistakes(page.Items), NextOffset: page.NextOffset}, err
+	page, err := r.services.Knowledge.ListMemberMistakes(ctx, c.buildReader(), input.MemberID, content.PageRange(input.PageQuery))
+	return MistakePage{Items: buildMistakes(page.Items), PageInfo: buildPageInfo(input.PageQuery, page)}, err
 }
 
-func (r *router) listTeamMistakes(ctx context.Context, c caller, input *OffsetInput) (MistakePage, error) {
-	page, err := r.services.Knowledge.ListTeamMistakes(ctx, c.buildReader(), input.Offset)
-	return MistakePage{Items: buildMistakes(page.Items), NextOffset: page.NextOffset}, err
+func (r *router) listTeamMistakes(ctx context.Context, c caller, input *PageQuery) (MistakePage, error) {
+	page, err := r.services.Knowledge.ListTeamMistakes(ctx, c.buildReader(), content.PageRange(*input))
+	return MistakePage{Items: buildMistakes(page.Items), PageInfo: buildPageInfo(*input, page)}, err
 }
 
 func buildMistakes(mistakes []knowledge.Mistake) []Mistake {

@@ -21,11 +21,12 @@ type SetupChecklist struct {
 
 // MemberResult is a staff member's counted totals and status in one cycle.
 type MemberResult struct {
-	Status       model.MemberStatus `json:"status" enum:"met_goal,below_goal,incomplete,resting,nothing_due,former"`
-	Rank         *int               `json:"rank,omitempty"`
-	QuizCount    int                `json:"quizCount"`
-	CorrectCount int                `json:"correctCount"`
-	AnswerCount  int                `json:"answerCount"`
+	Status        model.MemberStatus `json:"status" enum:"met_goal,below_goal,incomplete,resting,nothing_due,former"`
+	Rank          *int               `json:"rank,omitempty"`
+	QuizCount     int                `json:"quizCount"`
+	RequiredCount int                `json:"requiredCount"`
+	CorrectCount  int                `json:"correctCount"`
+	AnswerCount   int                `json:"answerCount"`
 }
 
 // OverviewMember is an active staff member in the open cycle.
@@ -110,14 +111,15 @@ func (r *router) remindMembers(ctx context.Context, c caller, input *bodyInput[R
 
 func buildOverviewMember(member overview.Member) OverviewMember {
 	return OverviewMember{
-		MemberResult: buildMemberResult(member.Standing, member.Status, member.Rank),
+		MemberResult: buildMemberResult(member.Standing, member.RequiredCount, member.Status, member.Rank),
 		ID:           *member.MembershipID, DisplayName: member.DisplayName,
 		IsBehind: member.NeedsProgress(), WasRemindedToday: member.WasRemindedToday,
 	}
 }
 
-func buildMemberResult(standing model.Standing, status model.MemberStatus, rank *int) MemberResult {
+func buildMemberResult(standing model.Standing, requiredCount int, status model.MemberStatus, rank *int) MemberResult {
 	return MemberResult{
-		Status: status, Rank: rank, QuizCount: standing.QuizCount, CorrectCount: standing.CorrectCount, AnswerCount: standing.AnswerCount,
+		Status: status, Rank: rank, QuizCount: standing.QuizCount, RequiredCount: requiredCount,
+		CorrectCount: standing.CorrectCount, AnswerCount: standing.AnswerCount,
 	}
 }

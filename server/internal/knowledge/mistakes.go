@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/model"
 )
 
@@ -44,61 +45,60 @@ WHERE c.team_id = ? AND c.ends_at > ?
 GROUP BY r.question_id`
 
 // ListMemberMistakes returns the mistakes of memberID, or of reader when it is uuid.Nil, highest error rate first.
-func (s *Service) ListMemberMistakes(ctx context.Context, reader Reader, memberID uuid.UUID, offset int) (Page[Mistake], error) {
+func (s *Service) ListMemberMistakes(ctx context.Context, reader Reader, memberID uuid.UUID, pageRange content.PageRange) (content.Page[Mistake], error) {
 	db := s.DB.WithContext(ctx)
 	member, err := loadSubject(db, reader, memberID)
 	if err != nil {
-		return Page[Mistake]{}, err
+		return content.Page[Mistake]{}, err
 	}
-	return loadMistakePage(db, reader, []Member{member}, offset)
+	return loadMistakes(db, reader, db.Raw(allTimeTotalsQuery, model.IDList{member.ID}), orderByErrorRate, pageRange)
 }
 
 // ListTeamMistakes returns the mistakes of the active staff together, highest error rate first.
-func (s *Service) ListTeamMistakes(ctx context.Context, reader Reader, offset int) (Page[Mistake], error) {
+func (s *Service) ListTeamMistakes(ctx context.Context, reader Reader, pageRange content.PageRange) (content.Page[Mistake], error) {
 	db := s.DB.WithContext(ctx)
 	staff, err := listStaff(db, reader.TeamID)
 	if err != nil {
-		return Page[Mistake]{}, err
+		return content.Page[Mistake]{}, err
 	}
-	return loadMistakePage(db, reader, staff, offset)
+	return loadMistakes(db, reader, db.Raw(allTimeTotalsQuery, collectIDs(staff)), orderByErrorRate, pageRange)
 }
 
 // ListMostMissed returns the limit questions with the most wrong answers
 // in the active staff's counted attempts, in the cycles that end after since.
 func (s *Service) ListMostMissed(ctx context.Context, reader Reader, since time.Time, limit int) ([]Mistake, error) {
 	db := s.DB.WithContext(ctx)
-	return loadMistakes(db, reader, db.Raw(recentTotalsQuery, reader.TeamID, since), orderByCount, limit, 0)
-}
-
-func loadMistakePage(db *gorm.DB, reader Reader, members []Member, offset int) (Page[Mistake], error) {
-	mistakes, err := loadMistakes(db, reader, db.Raw(allTimeTotalsQuery, collectIDs(members)), orderByErrorRate, PageSize+1, offset)
-	return buildPage(mistakes, offset), err
+	page, err := loadMistakes(db, reader, db.Raw(recentTotalsQuery, reader.TeamID, since), orderByCount, content.PageRange{Limit: limit})
+	return page.Items, err
 }
 
 // loadMistakes joins totals, a subquery of question_id, wrong_count and answer_count, to the questions.
-func loadMistakes(db *gorm.DB, reader Reader, totals *gorm.DB, order string, limit, offset int) ([]Mistake, error) {
+func loadMistakes(db *gorm.DB, reader Reader, totals *gorm.DB, order string, pageRange content.PageRange) (content.Page[Mistake], error) {
 	var rows []struct {
 		model.Question
 		Topic       model.Topic `gorm:"embedded;embeddedPrefix:t_"`
 		WrongCount  int
 		AnswerCount int
+		TotalCount  int
 	}
 	err := db.Table("(?) AS totals", totals).
-		Select("q.*, wrong_count, answer_count, t.name AS t_name, t.language AS t_language, t.translated_name AS t_translated_name").
+		Select("q.*, wrong_count, answer_count, count(*) OVER () AS total_count, "+
+			"t.name AS t_name, t.language AS t_language, t.translated_name AS t_translated_name").
 		Joins("JOIN questions q ON q.id = totals.question_id").
 		Joins("JOIN topics t ON t.id = q.topic_id").
 		Where("q.team_id = ? AND q.status = 'approved' AND wrong_count > 0", reader.TeamID).
-		Order(order).Order("q.id").Limit(limit).Offset(offset).Scan(&rows).Error
+		Order(order).Order("q.id").Limit(pageRange.Limit).Offset(pageRange.Offset).Scan(&rows).Error
 	if err != nil {
-		return nil, fmt.Errorf("load mistakes of team %s: %w", reader.TeamID, err)
+		return content.Page[Mistake]{}, fmt.Errorf("load mistakes of team %s: %w", reader.TeamID, err)
 	}
-	mistakes := make([]Mistake, len(rows))
+	page := content.Page[Mistake]{Items: make([]Mistake, len(rows))}
 	for index, row := range rows {
 		statement, explanation := row.LocalizeText(reader.Language)
-		mistakes[index] = Mistake{
+		page.TotalCount = row.TotalCount
+		page.Items[index] = Mistake{
 			QuestionID: row.ID, Statement: statement, Answer: row.Answer, Explanation: explanation,
 			TopicName: row.Topic.LocalizeName(reader.Language), WrongCount: row.WrongCount, AnswerCount: row.AnswerCount,
 		}
 	}
-	return mistakes, nil
+	return page, nil
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"truebite.app/server/internal/apperror"
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/model"
 )
 
@@ -25,7 +26,7 @@ type Question struct {
 
 // TopicQuestions is a page of one topic's questions, with the member's progress in the whole topic.
 type TopicQuestions struct {
-	Page[Question]
+	content.Page[Question]
 	AccuracyGoal int
 	Member       Member
 	Topic        Topic
@@ -41,7 +42,7 @@ ORDER BY CASE WHEN s.streak < ? THEN 0 WHEN s.streak IS NULL THEN 1 ELSE 2 END, 
 LIMIT ? OFFSET ?`
 
 // ListTopicQuestions returns a topic's questions with the states of memberID, or of reader when it is uuid.Nil.
-func (s *Service) ListTopicQuestions(ctx context.Context, reader Reader, memberID, topicID uuid.UUID, offset int) (TopicQuestions, error) {
+func (s *Service) ListTopicQuestions(ctx context.Context, reader Reader, memberID, topicID uuid.UUID, pageRange content.PageRange) (TopicQuestions, error) {
 	memberMap, err := s.GetMemberMap(ctx, reader, memberID)
 	if err != nil {
 		return TopicQuestions{}, err
@@ -50,11 +51,11 @@ func (s *Service) ListTopicQuestions(ctx context.Context, reader Reader, memberI
 	if topicIndex < 0 {
 		return TopicQuestions{}, apperror.ErrNotFound
 	}
-	member := memberMap.Members[0]
+	member, topic := memberMap.Members[0], memberMap.Topics[topicIndex]
 
 	var rows []questionRow
 	err = s.DB.WithContext(ctx).
-		Raw(topicQuestionsQuery, member.ID, reader.TeamID, topicID, model.KnownStreak, PageSize+1, offset).Scan(&rows).Error
+		Raw(topicQuestionsQuery, member.ID, reader.TeamID, topicID, model.KnownStreak, pageRange.Limit, pageRange.Offset).Scan(&rows).Error
 	if err != nil {
 		return TopicQuestions{}, fmt.Errorf("load questions of topic %s: %w", topicID, err)
 	}
@@ -62,9 +63,8 @@ func (s *Service) ListTopicQuestions(ctx context.Context, reader Reader, memberI
 	for index, row := range rows {
 		questions[index] = row.buildQuestion(reader)
 	}
-	return TopicQuestions{
-		Page: buildPage(questions, offset), AccuracyGoal: memberMap.AccuracyGoal, Member: member, Topic: memberMap.Topics[topicIndex],
-	}, nil
+	page := content.Page[Question]{Items: questions, TotalCount: topic.SumProgress().QuestionCount}
+	return TopicQuestions{Page: page, AccuracyGoal: memberMap.AccuracyGoal, Member: member, Topic: topic}, nil
 }
 
 type questionRow struct {

@@ -12,9 +12,6 @@ import (
 	"truebite.app/server/internal/model"
 )
 
-// PageSize is the number of questions in one page of mistakes or of a topic.
-const PageSize = 50
-
 // Service is the knowledge service.
 type Service struct {
 	infra.Resources
@@ -35,20 +32,6 @@ type Reader struct {
 type Member struct {
 	ID          uuid.UUID
 	DisplayName string
-}
-
-// Page is a part of a list. NextOffset is nil on the last page.
-type Page[T any] struct {
-	Items      []T
-	NextOffset *int
-}
-
-// buildPage takes the result of a query for PageSize+1 items from offset.
-func buildPage[T any](items []T, offset int) Page[T] {
-	if len(items) <= PageSize {
-		return Page[T]{Items: items}
-	}
-	return Page[T]{Items: items[:PageSize], NextOffset: new(offset + PageSize)}
 }
 
 // loadSubject returns the member whose records are read: memberID, or reader when it is uuid.Nil.

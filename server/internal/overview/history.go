@@ -28,7 +28,7 @@ type History struct {
 // CycleResult is a member's frozen standing in a closed cycle.
 type CycleResult struct {
 	model.Standing
-	StartsAt time.Time
+	Cycle model.Cycle `gorm:"embedded;embeddedPrefix:c_"`
 }
 
 // Attempt is an attempt with its quiz, whose fields are empty for a review.
@@ -38,7 +38,8 @@ type Attempt struct {
 }
 
 const cycleResultsQuery = `
-SELECT s.*, c.starts_at
+SELECT s.*, c.starts_at AS c_starts_at, c.ends_at AS c_ends_at,
+       c.required_per_cycle AS c_required_per_cycle, c.due_quiz_ids AS c_due_quiz_ids
 FROM standings s
 JOIN cycles c ON c.id = s.cycle_id
 WHERE s.membership_id = ? AND c.team_id = ? AND s.final_status IS NOT NULL

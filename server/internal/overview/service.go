@@ -31,6 +31,7 @@ func NewService(resources infra.Resources, knowledge *knowledge.Service, notific
 // Member is an active staff member's progress in the open cycle.
 type Member struct {
 	leaderboard.Entry
+	RequiredCount    int
 	WasRemindedToday bool
 }
 
@@ -64,7 +65,9 @@ func (s *Service) loadRoster(db *gorm.DB, teamID uuid.UUID) (roster, error) {
 	result := roster{cycle: cycle, dayStart: dayStart}
 	for _, entry := range entries {
 		if !entry.IsFormer {
-			result.members = append(result.members, Member{Entry: entry, WasRemindedToday: slices.Contains(remindedIDs, *entry.MembershipID)})
+			result.members = append(result.members, Member{
+				Entry: entry, RequiredCount: leaderboard.ComputeRequiredCount(cycle), WasRemindedToday: slices.Contains(remindedIDs, *entry.MembershipID),
+			})
 		}
 	}
 	return result, nil
