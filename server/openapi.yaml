@@ -691,10 +691,16 @@ components:
         correctCount:
           format: int64
           type: integer
+        endsAt:
+          format: date-time
+          type: string
         quizCount:
           format: int64
           type: integer
         rank:
+          format: int64
+          type: integer
+        requiredCount:
           format: int64
           type: integer
         startsAt:
@@ -711,8 +717,10 @@ components:
           type: string
       required:
         - startsAt
+        - endsAt
         - status
         - quizCount
+        - requiredCount
         - correctCount
         - answerCount
       type: object
@@ -1040,10 +1048,15 @@ components:
             $ref: "#/components/schemas/Mistake"
           type: array
         nextOffset:
+          description: Absent on the last page.
+          format: int64
+          type: integer
+        totalCount:
           format: int64
           type: integer
       required:
         - items
+        - totalCount
       type: object
     Notification:
       additionalProperties: false
@@ -1209,6 +1222,9 @@ components:
         rank:
           format: int64
           type: integer
+        requiredCount:
+          format: int64
+          type: integer
         status:
           enum:
             - met_goal
@@ -1227,6 +1243,7 @@ components:
         - wasRemindedToday
         - status
         - quizCount
+        - requiredCount
         - correctCount
         - answerCount
       type: object
@@ -2204,14 +2221,19 @@ components:
         memberName:
           type: string
         nextOffset:
+          description: Absent on the last page.
           format: int64
           type: integer
         topic:
           $ref: "#/components/schemas/TopicKnowledge"
+        totalCount:
+          format: int64
+          type: integer
       required:
         - memberName
         - topic
         - items
+        - totalCount
       type: object
     TopicRequest:
       additionalProperties: false
@@ -3607,8 +3629,17 @@ paths:
           name: offset
           schema:
             format: int64
-            maximum: 100000
+            maximum: 1000000
             minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 100
+            minimum: 1
             type: integer
         - in: path
           name: topicId
@@ -3800,8 +3831,17 @@ paths:
           name: offset
           schema:
             format: int64
-            maximum: 100000
+            maximum: 1000000
             minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 100
+            minimum: 1
             type: integer
       responses:
         "200":
@@ -4798,8 +4838,17 @@ paths:
           name: offset
           schema:
             format: int64
-            maximum: 100000
+            maximum: 1000000
             minimum: 0
+            type: integer
+        - explode: false
+          in: query
+          name: limit
+          schema:
+            default: 50
+            format: int64
+            maximum: 100
+            minimum: 1
             type: integer
       responses:
         "200":

@@ -9,3 +9,8 @@ export async function pressButton(name: string | RegExp) {
 export async function fillField(label: string | RegExp, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** Waits for the segment named `name`, then presses it. */
+export async function pressTab(name: string) {
+  await fireEvent.press(await screen.findByRole('tab', {name}));
+}

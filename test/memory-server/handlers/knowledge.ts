@@ -57,8 +57,12 @@ export const knowledgeHandlers: Handlers<'knowledge'> = {
       ({topic}) => topic.id === path.topicId,
     ),
   'GET /teams/{teamId}/team-map': ({store}) => store.teamMap,
-  'GET /teams/{teamId}/mistakes': ({store}) => ({items: store.memberMistakes}),
+  'GET /teams/{teamId}/mistakes': ({store}) => ({
+    items: store.memberMistakes,
+    totalCount: store.memberMistakes.length,
+  }),
   'GET /teams/{teamId}/team-mistakes': ({store}) => ({
     items: store.teamMistakes,
+    totalCount: store.teamMistakes.length,
   }),
 };

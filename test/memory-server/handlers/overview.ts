@@ -10,6 +10,7 @@ export function buildOverviewMember(
     displayName: 'Dev Patel',
     status: 'incomplete',
     quizCount: 0,
+    requiredCount: 1,
     correctCount: 0,
     answerCount: 0,
     isBehind: true,

@@ -77,8 +77,8 @@ export const overview = {
   person: {
     segments: {history: 'History', map: 'Map', mistakes: 'Mistakes'},
     joined: 'Joined {{date}}',
+    behind: 'Behind the goal',
     trainingRecord: 'Training record',
-    cycles: 'Cycles',
     rank: 'Rank {{rank}}',
     attempts: 'Latest quizzes',
     reviewDeck: 'Review cards',

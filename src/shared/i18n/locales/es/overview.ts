@@ -81,8 +81,8 @@ export const overview: typeof english = {
   person: {
     segments: {history: 'Historial', map: 'Mapa', mistakes: 'Errores'},
     joined: 'Se unió el {{date}}',
+    behind: 'Aún no cumple la meta',
     trainingRecord: 'Registro de capacitación',
-    cycles: 'Ciclos',
     rank: 'Puesto {{rank}}',
     attempts: 'Últimos quizzes',
     reviewDeck: 'Tarjetas de repaso',
