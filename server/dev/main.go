@@ -10,12 +10,14 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/gofiber/fiber/v3"
 	"github.com/gofiber/fiber/v3/middleware/cors"
 
 	"truebite.app/server/dev/devenv"
 	"truebite.app/server/dev/recorder"
+	"truebite.app/server/dev/seed"
 	"truebite.app/server/internal/app"
 	"truebite.app/server/internal/mail"
 	"truebite.app/server/test/textmodelfake"
@@ -53,6 +55,13 @@ func run(ctx context.Context, shouldReset bool) (err error) {
 	}
 	defer func() { err = errors.Join(err, service.Close()) }()
 
+	if os.Getenv("SEED") != "false" {
+		if err := seed.Run(ctx, service, seed.Options{SetTime: controls.clock.Set, ReceiptSecret: deps.Config.ReceiptSecret}); err != nil {
+			return err
+		}
+		controls.clock.Set(time.Now())
+		fmt.Printf("Test logins: %s (admin) and %s (staff), password %s. Invite code %s.\n", seed.AdminEmail, seed.StaffEmail, seed.Password, seed.InviteCode)
+	}
 	controls.registerRoutes(service)
 	registerBillingRoutes(service.HTTP, service.Services.Billing, deps.Config.ReceiptSecret)
 	return service.ListenAndServe(ctx)
