@@ -15,7 +15,7 @@ import (
 const maxHeadingWords = 14
 
 var (
-	lineBreakReplacer      = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\f", "\n", "\ufeff", "")
+	whitespaceReplacer     = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\f", "\n", "\u00a0", " ", "\ufeff", "")
 	markdownHeadingPattern = regexp.MustCompile(`^(#{1,6})\s+(.+)`)
 	markdownRulePattern    = regexp.MustCompile(`^\|?(\s*:?-{2,}:?\s*\|)+(\s*:?-{2,}:?)?$`)
 	underlinePattern       = regexp.MustCompile(`^(={3,}|-{3,})$`)
@@ -36,7 +36,8 @@ func readText(content []byte) ([]Block, error) {
 	var blocks []Block
 	var lines []string
 	for line := range strings.SplitSeq(text+"\n", "\n") {
-		if strings.TrimSpace(line) != "" {
+		// A line of tabs is an empty table row, which does not end its table.
+		if strings.TrimSpace(line) != "" || strings.Contains(line, "\t\t") {
 			lines = append(lines, line)
 			continue
 		}
@@ -114,7 +115,7 @@ func splitCells(line string) []string {
 	switch {
 	case strings.Contains(trimmedLine, "|"):
 		return strings.Split(strings.TrimSuffix(strings.TrimPrefix(trimmedLine, "|"), "|"), "|")
-	case strings.Contains(trimmedLine, "\t") && !listMarkerPattern.MatchString(trimmedLine):
+	case (trimmedLine == "" || strings.Contains(trimmedLine, "\t")) && !listMarkerPattern.MatchString(trimmedLine):
 		return strings.Split(line, "\t")
 	default:
 		return []string{line}

@@ -40,7 +40,7 @@ func TestTextIsSplitIntoBlocks(t *testing.T) {
 			[]string{"Dish\tAllergens", "Caesar\tEgg, fish"},
 		},
 		"tab-separated chart": {
-			"\tEgg\tFish\tMilk\nCaesar\t\tX\t",
+			"\tEgg\tFish\tMilk\n\t\t\t\nCaesar\t\tX\t",
 			[]string{"Egg | Fish | Milk", "Caesar | Fish: X"},
 		},
 		"keys and values": {"Lunch\tNoon\nDinner\tSix", []string{"Lunch\tNoon", "Dinner\tSix"}},
