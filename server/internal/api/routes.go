@@ -7,6 +7,7 @@ import (
 	"truebite.app/server/internal/billing"
 	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/cycle"
+	"truebite.app/server/internal/document"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/knowledge"
 	"truebite.app/server/internal/leaderboard"
@@ -33,6 +34,7 @@ type Services struct {
 	Home            *home.Service
 	Knowledge       *knowledge.Service
 	Overview        *overview.Service
+	Documents       *document.Service
 	Assistant       *assistant.Service
 	Transfer        *transfer.Service
 	TrainingRecords *trainingrecord.Service
@@ -58,6 +60,7 @@ func (r *router) registerRoutes() {
 	r.withTag("overview").registerOverviewRoutes()
 	r.withTag("transfer").registerStarterPackRoutes()
 	r.withTag("transfer").registerTransferRoutes()
+	r.withTag("documents").registerDocumentRoutes()
 	r.withTag("assistant").registerAssistantRoutes()
 	r.withTag("gaps").registerGapRoutes()
 }

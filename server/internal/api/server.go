@@ -44,7 +44,7 @@ type Options struct {
 func NewServer(services Services, options Options) *fiber.App {
 	server := fiber.New(fiber.Config{
 		Immutable:          true,
-		BodyLimit:          maxJSONBodyBytes,
+		BodyLimit:          maxUploadBodyBytes,
 		ReadTimeout:        30 * time.Second,
 		WriteTimeout:       60 * time.Second,
 		IdleTimeout:        75 * time.Second,
@@ -102,9 +102,9 @@ func registerProbes(server *fiber.App, pingDatabase func(context.Context) error)
 // getRequestLimits lets only multipart requests be large and slow.
 func getRequestLimits(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
 	if bytes.HasPrefix(header.ContentType(), []byte(fiber.MIMEMultipartForm)) {
-		return fasthttp.RequestConfig{MaxRequestBodySize: maxUploadBodyBytes, ReadTimeout: uploadReadTimeout}
+		return fasthttp.RequestConfig{ReadTimeout: uploadReadTimeout}
 	}
-	return fasthttp.RequestConfig{}
+	return fasthttp.RequestConfig{MaxRequestBodySize: maxJSONBodyBytes}
 }
 
 // writeServerError answers the failures that occur outside an operation.

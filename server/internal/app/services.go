@@ -8,6 +8,7 @@ import (
 	"truebite.app/server/internal/billing"
 	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/cycle"
+	"truebite.app/server/internal/document"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/infra"
 	"truebite.app/server/internal/knowledge"
@@ -33,6 +34,7 @@ func buildServices(resources infra.Resources, deps Dependencies) api.Services {
 	s.Accounts = account.NewService(resources, deps.Config, limiter, deps.Mailer, s.Teams)
 	s.Attempts = attempt.NewService(resources)
 	s.Home = home.NewService(resources)
+	s.Documents = document.NewService(resources, deps.TextModel, s.Content, s.Notifications)
 	s.Assistant = assistant.NewService(resources, deps.TextModel, s.Notifications)
 	s.Knowledge = knowledge.NewService(resources)
 	s.Overview = overview.NewService(resources, s.Knowledge, s.Notifications)

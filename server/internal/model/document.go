@@ -26,12 +26,31 @@ type Document struct {
 	Status        DocumentStatus
 	FailureReason *string
 	ChunkCount    int
-	UploadedBy    *uuid.UUID
-	CreatedAt     time.Time
+	// PageCount is the last page with text, or 0 for a file without pages.
+	PageCount int
+	// IsGenerating is true while a ready document's drafts are being written.
+	IsGenerating bool
+	// LastDraftCount is the result of the latest generation, if it has finished.
+	LastDraftCount *int
+	// UsedChunkIndexes are the passages that generation has covered.
+	UsedChunkIndexes []int `gorm:"serializer:json"`
+	// JobNumber identifies the latest job. The result of an earlier one is dropped.
+	JobNumber  int
+	UploadedBy *uuid.UUID
+	CreatedAt  time.Time
+	UpdatedAt  time.Time
 }
 
 // DocumentFile holds a document's bytes, so that listing documents does not read them.
 type DocumentFile struct {
 	DocumentID uuid.UUID `gorm:"primaryKey"`
 	Content    []byte
+}
+
+// ExcerptContext is the text on both sides of a generated question's excerpt.
+type ExcerptContext struct {
+	QuestionID uuid.UUID `gorm:"primaryKey"`
+	DocumentID uuid.UUID
+	TextBefore string
+	TextAfter  string
 }

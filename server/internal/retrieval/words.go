@@ -77,6 +77,11 @@ func isStopWord(word string, language model.Language) bool {
 	return slices.Contains(stopWords[language], word)
 }
 
+// DetectLanguage returns the language of text, or English when its words do not tell.
+func DetectLanguage(text string) model.Language {
+	return detectLanguages(SplitWords(text))[0]
+}
+
 // detectLanguages returns the language with more stop words among words, or both on a tie.
 func detectLanguages(words []string) []model.Language {
 	counts := map[model.Language]int{}

@@ -15,7 +15,7 @@ import (
 const maxHeadingWords = 14
 
 var (
-	whitespaceReplacer     = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\f", "\n", "\u00a0", " ", "\ufeff", "")
+	lineBreakReplacer      = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\f", "\n", "\ufeff", "")
 	markdownHeadingPattern = regexp.MustCompile(`^(#{1,6})\s+(.+)`)
 	markdownRulePattern    = regexp.MustCompile(`^\|?(\s*:?-{2,}:?\s*\|)+(\s*:?-{2,}:?)?$`)
 	underlinePattern       = regexp.MustCompile(`^(={3,}|-{3,})$`)
@@ -35,7 +35,7 @@ func readText(content []byte) ([]Block, error) {
 
 	var blocks []Block
 	var lines []string
-	for line := range strings.SplitSeq(text+"\n", "\n") {
+	for line := range strings.SplitSeq(strings.ReplaceAll(text, "\u00a0", " ")+"\n", "\n") {
 		// A line of tabs is an empty table row, which does not end its table.
 		if strings.TrimSpace(line) != "" || strings.Contains(line, "\t\t") {
 			lines = append(lines, line)
