@@ -536,6 +536,161 @@ components:
         - dueQuizCount
         - hasCountedAttempts
       type: object
+    Document:
+      additionalProperties: false
+      properties:
+        approvedCount:
+          format: int64
+          type: integer
+        chunkCount:
+          format: int64
+          type: integer
+        createdAt:
+          format: date-time
+          type: string
+        draftCount:
+          format: int64
+          type: integer
+        failureReason:
+          enum:
+            - no_readable_text
+            - password_protected
+            - legacy_word_format
+            - unsupported_file_type
+            - damaged_file
+            - content_too_large
+            - processing_failed
+            - generation_failed
+          type: string
+        fileName:
+          type: string
+        flaggedCount:
+          description: The approved questions drawn from an earlier file
+          format: int64
+          type: integer
+        id:
+          type: string
+        isGenerating:
+          type: boolean
+        lastDraftCount:
+          description: The drafts that the latest generation created
+          format: int64
+          type: integer
+        mime:
+          type: string
+        pageCount:
+          description: 0 when the file does not record pages
+          format: int64
+          type: integer
+        sizeBytes:
+          format: int64
+          maximum: 10485760
+          type: integer
+        status:
+          enum:
+            - processing
+            - ready
+            - failed
+          type: string
+        usedChunkCount:
+          description: The chunks that generation has covered
+          format: int64
+          type: integer
+      required:
+        - id
+        - fileName
+        - sizeBytes
+        - mime
+        - status
+        - pageCount
+        - chunkCount
+        - usedChunkCount
+        - isGenerating
+        - draftCount
+        - approvedCount
+        - flaggedCount
+        - createdAt
+      type: object
+    DocumentList:
+      additionalProperties: false
+      properties:
+        canGenerate:
+          description: False when the server has no text model
+          type: boolean
+        items:
+          items:
+            $ref: "#/components/schemas/Document"
+          type: array
+      required:
+        - items
+        - canGenerate
+      type: object
+    Draft:
+      additionalProperties: false
+      properties:
+        answer:
+          type: boolean
+        explanation:
+          type: string
+        id:
+          type: string
+        language:
+          enum:
+            - en
+            - es
+          type: string
+        needsReview:
+          description: True when the source file has been replaced or deleted
+          type: boolean
+        source:
+          $ref: "#/components/schemas/DraftSource"
+        statement:
+          type: string
+        topicName:
+          type: string
+        translatedExplanation:
+          type: string
+        translatedStatement:
+          type: string
+      required:
+        - id
+        - statement
+        - answer
+        - explanation
+        - topicName
+        - language
+        - needsReview
+      type: object
+    DraftList:
+      additionalProperties: false
+      properties:
+        items:
+          items:
+            $ref: "#/components/schemas/Draft"
+          type: array
+      required:
+        - items
+      type: object
+    DraftSource:
+      additionalProperties: false
+      properties:
+        documentName:
+          description: Absent when the document has been deleted
+          type: string
+        excerpt:
+          type: string
+        page:
+          format: int64
+          type: integer
+        textAfter:
+          type: string
+        textBefore:
+          type: string
+      required:
+        - textBefore
+        - excerpt
+        - textAfter
+      type: object
     DueQuiz:
       additionalProperties: false
       properties:
@@ -3338,6 +3493,309 @@ paths:
       tags:
         - leaderboard
       x-access: member
+      x-requires-pro: false
+  /teams/{teamId}/documents:
+    get:
+      operationId: listDocuments
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DocumentList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List the documents
+      tags:
+        - documents
+      x-access: admin
+      x-requires-pro: true
+    post:
+      operationId: uploadDocument
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          multipart/form-data:
+            encoding:
+              file:
+                contentType: application/octet-stream
+            schema:
+              properties:
+                file:
+                  contentEncoding: binary
+                  contentMediaType: application/octet-stream
+                  format: binary
+                  type: string
+              required:
+                - file
+              type: object
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Upload a PDF, DOCX or TXT file
+      tags:
+        - documents
+      x-access: admin
+      x-requires-pro: true
+  /teams/{teamId}/documents/{documentId}:
+    delete:
+      operationId: deleteDocument
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: documentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "204":
+          description: No Content
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Delete a document
+      tags:
+        - documents
+      x-access: admin
+      x-requires-pro: true
+  /teams/{teamId}/documents/{documentId}/generate:
+    post:
+      operationId: generateDrafts
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: documentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Start drafting questions from a document
+      tags:
+        - documents
+      x-access: admin
+      x-requires-pro: true
+  /teams/{teamId}/documents/{documentId}/keep:
+    post:
+      operationId: keepDocument
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: documentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Keep a document whose generation failed
+      tags:
+        - documents
+      x-access: admin
+      x-requires-pro: true
+  /teams/{teamId}/documents/{documentId}/replace:
+    post:
+      operationId: replaceDocument
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: documentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      requestBody:
+        content:
+          multipart/form-data:
+            encoding:
+              file:
+                contentType: application/octet-stream
+            schema:
+              properties:
+                file:
+                  contentEncoding: binary
+                  contentMediaType: application/octet-stream
+                  format: binary
+                  type: string
+              required:
+                - file
+              type: object
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Replace a document's file
+      tags:
+        - documents
+      x-access: admin
+      x-requires-pro: true
+  /teams/{teamId}/documents/{documentId}/retry:
+    post:
+      operationId: retryDocument
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - in: path
+          name: documentId
+          required: true
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Document"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: Repeat the step that failed
+      tags:
+        - documents
+      x-access: admin
+      x-requires-pro: true
+  /teams/{teamId}/drafts:
+    get:
+      operationId: listDrafts
+      parameters:
+        - in: path
+          name: teamId
+          required: true
+          schema:
+            format: uuid
+            type: string
+        - explode: false
+          in: query
+          name: documentId
+          schema:
+            format: uuid
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DraftList"
+          description: OK
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorBody"
+          description: Error
+      security:
+        - bearer: []
+      summary: List draft questions with their sources
+      tags:
+        - documents
+      x-access: admin
       x-requires-pro: false
   /teams/{teamId}/entitlement:
     get:

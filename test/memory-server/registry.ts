@@ -6,6 +6,7 @@ import {authHandlers} from './handlers/auth';
 import {contentHandlers} from './handlers/content';
 import {createCycleRecords, cyclesHandlers} from './handlers/cycles';
 import {billingHandlers} from './handlers/billing';
+import {createDocumentRecords, documentsHandlers} from './handlers/documents';
 import {createGapRecords, gapsHandlers} from './handlers/gaps';
 import {createHomeRecords, homeHandlers} from './handlers/home';
 import {createKnowledgeRecords, knowledgeHandlers} from './handlers/knowledge';
@@ -32,6 +33,7 @@ export function createStore() {
     ...createContentRecords(),
     ...createGapRecords(),
     ...createCycleRecords(),
+    ...createDocumentRecords(),
     ...createHomeRecords(),
     ...createLeaderboardRecords(),
     ...createKnowledgeRecords(),
@@ -51,6 +53,7 @@ export const handlers: {[R in Route]: Handler<R>} = {
   ...billingHandlers,
   ...gapsHandlers,
   ...cyclesHandlers,
+  ...documentsHandlers,
   ...homeHandlers,
   ...leaderboardHandlers,
   ...knowledgeHandlers,

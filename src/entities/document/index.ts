@@ -1,0 +1,4 @@
+export {useDocuments} from './hooks/useDocuments';
+export {useDrafts} from './hooks/useDrafts';
+export {getDocumentState, type Document, type Draft} from './model/document';
+export {DocumentRow} from './ui/DocumentRow';

@@ -1,0 +1,2 @@
+export {DocumentDetails} from './ui/DocumentDetails';
+export {DocumentList} from './ui/DocumentList';
