@@ -48,5 +48,5 @@ func joinSentences(sentences []string) string {
 			terminated[index] += "."
 		}
 	}
-	return strings.Join(terminated, " ")
+	return removeEmphasis(strings.Join(terminated, " "))
 }

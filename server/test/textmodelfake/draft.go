@@ -8,6 +8,7 @@ import (
 	"strconv"
 	"strings"
 
+	"truebite.app/server/internal/textextract"
 	"truebite.app/server/internal/textmodel"
 )
 
@@ -18,7 +19,8 @@ const (
 )
 
 var (
-	numberPattern = regexp.MustCompile(`\b\d{1,4}\b`)
+	numberPattern          = regexp.MustCompile(`\b\d{1,4}\b`)
+	capitalizedWordPattern = regexp.MustCompile(`\p{Lu}\p{Ll}+`)
 	// replacements invert the meaning of a sentence. The first pair that matches applies.
 	replacements = [][2]string{
 		{"before", "after"}, {"after", "before"}, {"never", "always"}, {"always", "never"},
@@ -57,9 +59,9 @@ func listTrueDrafts(request textmodel.DraftRequest) []textmodel.Draft {
 				rounds = append(rounds, nil)
 			}
 			rounds[index] = append(rounds[index], textmodel.Draft{
-				Statement:    sentence,
+				Statement:    removeEmphasis(sentence),
 				Answer:       true,
-				Explanation:  "“" + sentence + "”",
+				Explanation:  "“" + removeEmphasis(sentence) + "”",
 				Topic:        chooseTopic(passage, request.Topics),
 				Excerpt:      sentence,
 				PassageIndex: passageIndex,
@@ -71,7 +73,12 @@ func listTrueDrafts(request textmodel.DraftRequest) []textmodel.Draft {
 
 func isUnusableStatement(sentence string) bool {
 	return len(strings.Fields(sentence)) < minStatementWordCount || len(sentence) > maxStatementBytes ||
-		strings.HasSuffix(sentence, "?") || strings.HasSuffix(sentence, ":")
+		strings.HasSuffix(sentence, "?") || strings.HasSuffix(sentence, ":") || isTitleCase(sentence)
+}
+
+// isTitleCase reports whether most words are capitalised, as in a heading or a table row.
+func isTitleCase(sentence string) bool {
+	return 2*len(capitalizedWordPattern.FindAllString(sentence, -1)) > len(wordPattern.FindAllString(sentence, -1))
 }
 
 func falsifySentence(sentence string) (string, bool) {
@@ -90,7 +97,8 @@ func falsifySentence(sentence string) (string, bool) {
 
 // chooseTopic returns an existing topic that the passage's title names, or the start of that title.
 func chooseTopic(passage textmodel.Passage, topics []string) string {
-	title := passage.Heading
+	headings := strings.Split(passage.Heading, textextract.HeadingSeparator)
+	title := headings[len(headings)-1]
 	if title == "" {
 		title = strings.TrimSuffix(passage.DocumentName, path.Ext(passage.DocumentName))
 	}

@@ -31,6 +31,11 @@ func splitSentences(text string) []string {
 	return sentences
 }
 
+// removeEmphasis deletes the Markdown emphasis that text files may hold.
+func removeEmphasis(text string) string {
+	return strings.ReplaceAll(text, "**", "")
+}
+
 // extractStems returns the distinct stems of the words of text that are not stop words.
 func extractStems(text string) []string {
 	var stems []string
