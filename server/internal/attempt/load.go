@@ -52,60 +52,45 @@ func lockScope(tx *gorm.DB, submission Submission, receivedAt time.Time) (scope,
 	return locked, nil
 }
 
-type priorAttempts struct {
-	// original is the stored attempt with the submission's client id, if any.
-	original *model.Attempt
-	// hasCounted tells whether the member has a counted attempt at the quiz in the cycle.
-	hasCounted bool
+// loadOriginal returns the stored attempt that a resent submission repeats.
+func loadOriginal(tx *gorm.DB, membershipID, clientID uuid.UUID) (model.Attempt, error) {
+	var original model.Attempt
+	if err := tx.Where("membership_id = ? AND client_id = ?", membershipID, clientID).Take(&original).Error; err != nil {
+		return model.Attempt{}, fmt.Errorf("load attempt with client id %s: %w", clientID, err)
+	}
+	return original, nil
 }
 
-const priorAttemptsQuery = `
-SELECT * FROM attempts WHERE membership_id = ? AND client_id = ?
-UNION ALL
-SELECT * FROM attempts WHERE membership_id = ? AND cycle_id = ? AND quiz_id = ? AND kind = 'counted'`
-
-func loadPriorAttempts(tx *gorm.DB, scope scope, submission Submission) (priorAttempts, error) {
-	var attempts []model.Attempt
-	err := tx.Raw(priorAttemptsQuery, scope.MembershipID, submission.ClientID,
-		scope.MembershipID, scope.Cycle.ID, submission.QuizID).Scan(&attempts).Error
-	if err != nil {
-		return priorAttempts{}, fmt.Errorf("load attempts of membership %s: %w", scope.MembershipID, err)
-	}
-	var prior priorAttempts
-	for _, attempt := range attempts {
-		if attempt.ClientID == submission.ClientID {
-			prior.original = &attempt
-		} else {
-			prior.hasCounted = true
-		}
-	}
-	return prior, nil
-}
-
+// is_retake is the same in every row; selecting it here saves a round trip.
 const servedQuestionsQuery = `
-SELECT q.id AS question_id, q.relearn_revision, r.answer, s.last_answered_at, s.streak, s.wrong_count, s.answer_count
-FROM unnest(CAST(? AS uuid[]), CAST(string_to_array(?, ',') AS integer[])) AS served (question_id, revision)
+SELECT q.id AS question_id, q.relearn_revision, r.answer, s.last_answered_at, s.streak, s.wrong_count, s.answer_count,
+       EXISTS (SELECT FROM attempts WHERE cycle_id = ? AND membership_id = ? AND quiz_id = ? AND kind = 'counted') AS is_retake
+FROM unnest(CAST(? AS uuid[]), CAST(? AS integer[])) AS served (question_id, revision)
 JOIN question_revisions r USING (question_id, revision)
 JOIN questions q ON q.id = r.question_id AND q.team_id = ?
 LEFT JOIN question_states s ON s.membership_id = ? AND s.question_id = q.id`
 
 // loadServedQuestions omits a question that is not the team's or lacks the answered revision.
-func loadServedQuestions(tx *gorm.DB, membershipID uuid.UUID, submission Submission) (map[uuid.UUID]servedQuestion, error) {
+// isRetake tells whether the member already has a counted attempt at the quiz in the cycle.
+func loadServedQuestions(tx *gorm.DB, scope scope, submission Submission) (questions map[uuid.UUID]servedQuestion, isRetake bool, err error) {
 	revisions := make([]string, len(submission.Answers))
 	for index, answer := range submission.Answers {
 		revisions[index] = strconv.Itoa(answer.Revision)
 	}
-	var rows []servedQuestion
-	err := tx.Raw(servedQuestionsQuery, submission.listQuestionIDs(), strings.Join(revisions, ","),
-		submission.TeamID, membershipID).Scan(&rows).Error
+	var rows []struct {
+		Question servedQuestion `gorm:"embedded"`
+		IsRetake bool
+	}
+	err = tx.Raw(servedQuestionsQuery, scope.Cycle.ID, scope.MembershipID, submission.QuizID,
+		submission.listQuestionIDs(), "{"+strings.Join(revisions, ",")+"}", submission.TeamID, scope.MembershipID).Scan(&rows).Error
 	if err != nil {
-		return nil, fmt.Errorf("load answered questions of team %s: %w", submission.TeamID, err)
+		return nil, false, fmt.Errorf("load answered questions of team %s: %w", submission.TeamID, err)
 	}
-	questions := make(map[uuid.UUID]servedQuestion, len(rows))
+	questions = make(map[uuid.UUID]servedQuestion, len(rows))
 	for _, row := range rows {
-		questions[row.QuestionID] = row
+		questions[row.Question.QuestionID], isRetake = row.Question, row.IsRetake
 	}
-	return questions, nil
+	return questions, isRetake, nil
 }
 
 const answerHistoryQuery = `

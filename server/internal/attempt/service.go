@@ -36,17 +36,19 @@ func (s *Service) Submit(ctx context.Context, submission Submission) (model.Atte
 		if err != nil {
 			return err
 		}
-		prior, err := loadPriorAttempts(tx, scope, submission)
+		changes, err := prepareChanges(tx, scope, submission, receivedAt)
 		if err != nil {
 			return err
 		}
-		if prior.original != nil {
-			attempt = *prior.original
-			return nil
-		}
-		if attempt, err = storeAttempt(tx, scope, submission, prior.hasCounted, receivedAt); err != nil {
+		isNew, err := storeChanges(tx, changes)
+		if err != nil {
 			return err
 		}
+		if !isNew {
+			attempt, err = loadOriginal(tx, scope.MembershipID, submission.ClientID)
+			return err
+		}
+		attempt = changes.attempt
 		s.Events.Publish(tx, submission.TeamID, realtime.ResourceKnowledge)
 		if attempt.Kind == model.AttemptCounted {
 			s.Events.Publish(tx, submission.TeamID, realtime.ResourceProgress)
@@ -56,35 +58,39 @@ func (s *Service) Submit(ctx context.Context, submission Submission) (model.Atte
 	return attempt, err
 }
 
-func storeAttempt(tx *gorm.DB, scope scope, submission Submission, isRetake bool, receivedAt time.Time) (model.Attempt, error) {
+// prepareChanges grades submission and computes every row that storing it writes.
+func prepareChanges(tx *gorm.DB, scope scope, submission Submission, receivedAt time.Time) (changeSet, error) {
 	if err := validateQuestionIDs(submission, scope.ServedQuestionIDs); err != nil {
-		return model.Attempt{}, err
+		return changeSet{}, err
 	}
-	questions, err := loadServedQuestions(tx, scope.MembershipID, submission)
+	questions, isRetake, err := loadServedQuestions(tx, scope, submission)
 	if err != nil {
-		return model.Attempt{}, err
+		return changeSet{}, err
 	}
 	attempt, records, err := gradeSubmission(submission, questions, scope.Cycle.StartsAt, receivedAt)
 	if err != nil {
-		return model.Attempt{}, err
+		return changeSet{}, err
 	}
 	// A version 7 id increases with time, which lets a replay order simultaneous answers by arrival.
 	if attempt.ID, err = uuid.NewV7(); err != nil {
-		return model.Attempt{}, fmt.Errorf("generate attempt id: %w", err)
+		return changeSet{}, fmt.Errorf("generate attempt id: %w", err)
 	}
 	attempt.MembershipID = scope.MembershipID
 	attempt.Kind = classifyAttempt(attempt, scope.Cycle, scope.Role, isRetake)
 	if attempt.Kind != model.AttemptReview {
 		attempt.CycleID = &scope.Cycle.ID
 	}
+
+	var standing model.Standing
 	if attempt.Kind == model.AttemptCounted {
-		if attempt.RankBefore, attempt.RankAfter, err = addToStanding(tx, scope.Cycle, attempt); err != nil {
-			return model.Attempt{}, err
+		previous, rivals, err := loadStandings(tx, scope)
+		if err != nil {
+			return changeSet{}, err
 		}
+		standing = addAttempt(previous, attempt)
+		attempt.RankBefore = computeRank(scope.Cycle, previous, rivals)
+		attempt.RankAfter = computeRank(scope.Cycle, standing, rivals)
 	}
 	states, err := computeStates(tx, scope.MembershipID, questions, records)
-	if err != nil {
-		return model.Attempt{}, err
-	}
-	return attempt, insertAttempt(tx, attempt, records, states)
+	return changeSet{attempt: attempt, records: records, states: states, standing: standing}, err
 }

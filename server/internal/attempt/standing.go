@@ -2,6 +2,7 @@ package attempt
 
 import (
 	"fmt"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -9,38 +10,49 @@ import (
 	"truebite.app/server/internal/model"
 )
 
-const addToStandingStatement = `
-INSERT INTO standings AS s (cycle_id, membership_id, quiz_count, correct_count, answer_count, duration_ms, last_finished_at)
-VALUES (?, ?, 1, ?, ?, ?, ?)
-ON CONFLICT (cycle_id, membership_id) DO UPDATE
-SET quiz_count = s.quiz_count + 1, correct_count = s.correct_count + excluded.correct_count,
-    answer_count = s.answer_count + excluded.answer_count, duration_ms = s.duration_ms + excluded.duration_ms,
-    last_finished_at = GREATEST(s.last_finished_at, excluded.last_finished_at)
-RETURNING *`
+// Unlike leaderboard.LoadEntries, this reads no names and no members without attempts.
+const standingsQuery = `
+SELECT s.membership_id, s.quiz_count, s.correct_count, s.answer_count, s.duration_ms, s.last_finished_at
+FROM standings s JOIN memberships m ON m.id = s.membership_id
+WHERE s.cycle_id = ? AND m.team_id = ? AND m.role = 'staff' AND m.status = 'active'`
 
-// addToStanding adds a counted attempt to its member's totals and returns
-// the member's rank before and after. A rank is nil while the member is unranked.
-func addToStanding(tx *gorm.DB, cycle model.Cycle, attempt model.Attempt) (rankBefore, rankAfter *int, err error) {
-	entries, err := leaderboard.LoadEntries(tx, cycle)
-	if err != nil {
-		return nil, nil, err
+// loadStandings returns the member's standing, which is empty before
+// their first counted attempt, and those of the other active staff.
+func loadStandings(tx *gorm.DB, scope scope) (own model.Standing, rivals []model.Standing, err error) {
+	var standings []model.Standing
+	if err := tx.Raw(standingsQuery, scope.Cycle.ID, scope.Cycle.TeamID).Scan(&standings).Error; err != nil {
+		return model.Standing{}, nil, fmt.Errorf("load standings of cycle %s: %w", scope.Cycle.ID, err)
 	}
-	var standing model.Standing
-	err = tx.Raw(addToStandingStatement, cycle.ID, attempt.MembershipID,
-		attempt.CorrectCount, attempt.AnswerCount, attempt.DurationMs, attempt.FinishedAt).Scan(&standing).Error
-	if err != nil {
-		return nil, nil, fmt.Errorf("update standing of membership %s: %w", attempt.MembershipID, err)
+	index := slices.IndexFunc(standings, func(standing model.Standing) bool { return *standing.MembershipID == scope.MembershipID })
+	if index < 0 {
+		return model.Standing{MembershipID: &scope.MembershipID}, standings, nil
 	}
+	own = standings[index]
+	return own, slices.Delete(standings, index, index+1), nil
+}
+
+// addAttempt returns standing with a counted attempt added to its totals.
+func addAttempt(standing model.Standing, attempt model.Attempt) model.Standing {
+	standing.QuizCount++
+	standing.CorrectCount += attempt.CorrectCount
+	standing.AnswerCount += attempt.AnswerCount
+	standing.DurationMs += attempt.DurationMs
+	if standing.LastFinishedAt == nil || attempt.FinishedAt.After(*standing.LastFinishedAt) {
+		standing.LastFinishedAt = &attempt.FinishedAt
+	}
+	return standing
+}
+
+// computeRank returns the rank of standing among rivals, or nil when it is unranked.
+func computeRank(cycle model.Cycle, standing model.Standing, rivals []model.Standing) *int {
 	if !leaderboard.IsComplete(cycle, standing) {
-		return nil, nil, nil
+		return nil
 	}
 	rank := 1
-	for _, entry := range entries {
-		if *entry.MembershipID == attempt.MembershipID {
-			rankBefore = entry.Rank
-		} else if entry.Rank != nil && leaderboard.CompareStandings(entry.Standing, standing) < 0 {
+	for _, rival := range rivals {
+		if leaderboard.IsComplete(cycle, rival) && leaderboard.CompareStandings(rival, standing) < 0 {
 			rank++
 		}
 	}
-	return rankBefore, &rank, nil
+	return &rank
 }

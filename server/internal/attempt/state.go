@@ -3,6 +3,9 @@ package attempt
 import (
 	"slices"
 
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
 	"truebite.app/server/internal/model"
 )
 
@@ -32,4 +35,34 @@ func replayAnswers(answers []model.AnswerRecord, relearnRevision int) model.Ques
 		state = applyAnswer(state, answer, relearnRevision)
 	}
 	return state
+}
+
+// computeStates returns the member's state of each answered question. A record
+// that is older than the stored state is replayed with the question's history.
+func computeStates(
+	tx *gorm.DB, membershipID uuid.UUID, questions map[uuid.UUID]servedQuestion, records []model.AnswerRecord,
+) ([]model.QuestionState, error) {
+	var replayIDs model.IDList
+	for _, record := range records {
+		if record.AnsweredAt.Before(questions[record.QuestionID].LastAnsweredAt) {
+			replayIDs = append(replayIDs, record.QuestionID)
+		}
+	}
+	var histories map[uuid.UUID][]model.AnswerRecord
+	if len(replayIDs) > 0 {
+		var err error
+		if histories, err = loadAnswerHistories(tx, membershipID, replayIDs); err != nil {
+			return nil, err
+		}
+	}
+	states := make([]model.QuestionState, len(records))
+	for index, record := range records {
+		question := questions[record.QuestionID]
+		if slices.Contains(replayIDs, record.QuestionID) {
+			states[index] = replayAnswers(append(histories[record.QuestionID], record), question.RelearnRevision)
+		} else {
+			states[index] = applyAnswer(question.QuestionState, record, question.RelearnRevision)
+		}
+	}
+	return states, nil
 }

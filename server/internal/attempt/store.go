@@ -3,7 +3,6 @@ package attempt
 import (
 	"encoding/json"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,43 +11,30 @@ import (
 	"truebite.app/server/internal/model"
 )
 
-// computeStates returns the member's state of each answered question. A record
-// that is older than the stored state is replayed with the question's history.
-func computeStates(
-	tx *gorm.DB, membershipID uuid.UUID, questions map[uuid.UUID]servedQuestion, records []model.AnswerRecord,
-) ([]model.QuestionState, error) {
-	var replayIDs model.IDList
-	for _, record := range records {
-		if record.AnsweredAt.Before(questions[record.QuestionID].LastAnsweredAt) {
-			replayIDs = append(replayIDs, record.QuestionID)
-		}
-	}
-	var histories map[uuid.UUID][]model.AnswerRecord
-	if len(replayIDs) > 0 {
-		var err error
-		if histories, err = loadAnswerHistories(tx, membershipID, replayIDs); err != nil {
-			return nil, err
-		}
-	}
-	states := make([]model.QuestionState, len(records))
-	for index, record := range records {
-		question := questions[record.QuestionID]
-		if slices.Contains(replayIDs, record.QuestionID) {
-			states[index] = replayAnswers(append(histories[record.QuestionID], record), question.RelearnRevision)
-		} else {
-			states[index] = applyAnswer(question.QuestionState, record, question.RelearnRevision)
-		}
-	}
-	return states, nil
+// changeSet holds the rows that one submission writes. states[i] belongs to
+// records[i], and standing is written only for a counted attempt.
+type changeSet struct {
+	attempt  model.Attempt
+	records  []model.AnswerRecord
+	states   []model.QuestionState
+	standing model.Standing
 }
 
 // One statement with constant text writes all rows in one round trip and is prepared once per connection.
-const insertAttemptStatement = `
+// A known client id inserts no attempt, which leaves the other inserts without input.
+const storeStatement = `
 WITH attempt AS (
     INSERT INTO attempts (id, membership_id, client_id, cycle_id, quiz_id, kind, correct_count, answer_count,
                           duration_ms, started_at, finished_at, received_at, rank_before, rank_after)
     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
-    RETURNING id, membership_id
+    ON CONFLICT (membership_id, client_id) DO NOTHING
+    RETURNING id, membership_id, cycle_id, kind
+), standing AS (
+    INSERT INTO standings (cycle_id, membership_id, quiz_count, correct_count, answer_count, duration_ms, last_finished_at)
+    SELECT cycle_id, membership_id, ?, ?, ?, ?, ? FROM attempt WHERE kind = 'counted'
+    ON CONFLICT (cycle_id, membership_id) DO UPDATE
+    SET quiz_count = excluded.quiz_count, correct_count = excluded.correct_count, answer_count = excluded.answer_count,
+        duration_ms = excluded.duration_ms, last_finished_at = excluded.last_finished_at
 ), answer AS (
     SELECT * FROM attempt, json_to_recordset(CAST(? AS json)) AS answer (
         question_id uuid, answered_at timestamptz, revision integer, given boolean, correct boolean,
@@ -63,7 +49,7 @@ ON CONFLICT (membership_id, question_id) DO UPDATE
 SET last_answered_at = excluded.last_answered_at, streak = excluded.streak,
     wrong_count = excluded.wrong_count, answer_count = excluded.answer_count`
 
-// answerRow is one answer with the question state after it, as insertAttemptStatement reads it.
+// answerRow is one answer with the question state after it, as storeStatement reads it.
 type answerRow struct {
 	QuestionID     uuid.UUID `json:"question_id"`
 	AnsweredAt     time.Time `json:"answered_at"`
@@ -76,11 +62,12 @@ type answerRow struct {
 	AnswerCount    int       `json:"answer_count"`
 }
 
-// insertAttempt writes attempt, its records and the question states. states[i] belongs to records[i].
-func insertAttempt(tx *gorm.DB, attempt model.Attempt, records []model.AnswerRecord, states []model.QuestionState) error {
-	rows := make([]answerRow, len(records))
-	for index, record := range records {
-		state := states[index]
+// storeChanges writes changes. It writes nothing and returns false when the attempt's client id is already stored.
+func storeChanges(tx *gorm.DB, changes changeSet) (isNew bool, err error) {
+	attempt, standing := changes.attempt, changes.standing
+	rows := make([]answerRow, len(changes.records))
+	for index, record := range changes.records {
+		state := changes.states[index]
 		rows[index] = answerRow{
 			QuestionID: record.QuestionID, AnsweredAt: record.AnsweredAt.UTC(), Revision: record.Revision,
 			Given: record.Given, Correct: record.Correct,
@@ -89,14 +76,16 @@ func insertAttempt(tx *gorm.DB, attempt model.Attempt, records []model.AnswerRec
 	}
 	encodedRows, err := json.Marshal(rows)
 	if err != nil {
-		return fmt.Errorf("encode answers of attempt %s: %w", attempt.ID, err)
+		return false, fmt.Errorf("encode answers of attempt %s: %w", attempt.ID, err)
 	}
-	err = tx.Exec(insertAttemptStatement,
+	result := tx.Exec(storeStatement,
 		attempt.ID, attempt.MembershipID, attempt.ClientID, attempt.CycleID, attempt.QuizID, attempt.Kind,
 		attempt.CorrectCount, attempt.AnswerCount, attempt.DurationMs, attempt.StartedAt, attempt.FinishedAt,
-		attempt.ReceivedAt, attempt.RankBefore, attempt.RankAfter, string(encodedRows)).Error
-	if err != nil {
-		return fmt.Errorf("insert attempt %s: %w", attempt.ID, err)
+		attempt.ReceivedAt, attempt.RankBefore, attempt.RankAfter,
+		standing.QuizCount, standing.CorrectCount, standing.AnswerCount, standing.DurationMs, standing.LastFinishedAt,
+		string(encodedRows))
+	if result.Error != nil {
+		return false, fmt.Errorf("store attempt %s: %w", attempt.ID, result.Error)
 	}
-	return nil
+	return result.RowsAffected > 0, nil
 }

@@ -42,6 +42,15 @@ func TestResultReportsTheRankChange(t *testing.T) {
 	assert.Equal(t, new(1), result.RankAfter)
 }
 
+func TestRemovedMemberDoesNotAffectTheRank(t *testing.T) {
+	f := newFixture(t)
+	ben := f.team.AddStaff("Ben")
+	f.team.TakeQuiz(ben, f.quizID, 0)
+	f.team.Admin.Delete(f.team.BuildPath("/members/%s", ben.MembershipID)).RequireOK()
+
+	assert.Equal(t, new(1), f.takeQuiz(3).RankAfter)
+}
+
 func TestMemberIsUnrankedBelowTheRequiredCount(t *testing.T) {
 	f := newFixture(t)
 	f.team.CreateActiveQuiz("Closing", cardCount)
