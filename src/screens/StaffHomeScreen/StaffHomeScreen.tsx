@@ -3,7 +3,7 @@ import {useHome} from '../../entities/home';
 import {useCurrentUser} from '../../entities/session';
 import {TeamHeader} from '../../entities/team';
 import {NotificationBell} from '../../features/receive-notifications';
-import {getFirstName} from '../../shared/lib';
+import {getFirstName, useIsOnline} from '../../shared/lib';
 import {QueryView, Screen, Skeleton} from '../../shared/ui';
 import {HomeList} from './components/HomeList';
 
@@ -11,6 +11,7 @@ export function StaffHomeScreen() {
   const {t} = useTranslation('home');
   const {displayName} = useCurrentUser();
   const query = useHome();
+  const isOnline = useIsOnline();
   const header = (
     <TeamHeader
       title={t('greeting', {name: getFirstName(displayName)})}
@@ -21,7 +22,8 @@ export function StaffHomeScreen() {
     <Screen scroll={false} header={header}>
       <QueryView
         query={query}
-        showBanner={false}
+        // SyncBanners has its own offline message, which counts the queued results.
+        showBanner={isOnline}
         skeleton={<Skeleton heights={[200, 68, 68, 68]} />}>
         {home => <HomeList home={home} onRefresh={query.refetch} />}
       </QueryView>

@@ -33,7 +33,7 @@ export function FeedbackFace({card, isCorrect, onAdvance}: Props) {
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const isLong = useIsTextLong(
-    card.statement.length + card.explanation.length / 2,
+    (card.statement.length + card.explanation.length) / 2,
   );
   const needsContinue =
     useIsScreenReaderEnabled() || contentHeight > viewportHeight + 1;
@@ -75,7 +75,7 @@ export function FeedbackFace({card, isCorrect, onAdvance}: Props) {
             </Column>
           </Row>
           <Column justify="center" style={styles.grow}>
-            <Text variant={isLong ? 'smallStrong' : 'headline'} color="onFill">
+            <Text variant={isLong ? 'bodyStrong' : 'headline'} color="onFill">
               {card.statement}
             </Text>
           </Column>

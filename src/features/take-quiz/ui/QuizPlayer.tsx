@@ -81,7 +81,7 @@ export function QuizPlayer({openedAttempt, onClose, onFinish}: Props) {
   );
 }
 
-const useStyles = makeStyles(({colors, radii, shadows, spacing}) => ({
+const useStyles = makeStyles(({colors, radii, spacing}) => ({
   header: {marginLeft: -spacing.sm, paddingVertical: spacing.sm},
   stack: {flex: 1, marginBottom: spacing.md},
   nextCard: {
@@ -92,6 +92,6 @@ const useStyles = makeStyles(({colors, radii, shadows, spacing}) => ({
     left: spacing.md,
     borderRadius: radii.large,
     backgroundColor: colors.surface,
-    boxShadow: shadows.card,
+    opacity: 0.55,
   },
 }));

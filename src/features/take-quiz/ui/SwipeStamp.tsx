@@ -36,7 +36,7 @@ export function SwipeStamp({answer, dragProgress}: Props) {
 const useStyles = makeStyles(({colors, radii, spacing}) => ({
   stamp: {
     position: 'absolute',
-    top: 72,
+    top: 60,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 4,

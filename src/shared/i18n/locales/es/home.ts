@@ -29,7 +29,7 @@ export const home: typeof english = {
     start: 'Empezar',
     resume: 'Seguir',
     actionLabel: '{{action}} {{title}}',
-    readyOffline: 'Listo sin conexión',
+    readyOffline: 'Descargado',
     queued: 'Por enviar',
   },
   review: {
