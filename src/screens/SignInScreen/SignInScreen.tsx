@@ -7,31 +7,21 @@ import {
   Banner,
   Button,
   Column,
-  Logo,
   makeStyles,
   Row,
   Screen,
   Text,
 } from '../../shared/ui';
+import {Brand} from './components/Brand';
 
 export function SignInScreen({navigation}: StackScreenProps<'SignIn'>) {
   const styles = useStyles();
-  const {t} = useTranslation(['auth', 'common']);
+  const {t} = useTranslation('auth');
   const {hasExpired} = useSession();
   return (
     <Screen>
       <Column gap="xxl" justify="center" style={styles.main}>
-        <Column gap="lg">
-          <Logo />
-          <Column gap="xs">
-            <Text role="heading" variant="display">
-              {t('common:appName')}
-            </Text>
-            <Text color="textSecondary" style={styles.tagline}>
-              {t('signIn.tagline')}
-            </Text>
-          </Column>
-        </Column>
+        <Brand />
         {hasExpired && (
           <Banner tone="warning" message={t('signIn.sessionEnded')} />
         )}
@@ -53,7 +43,6 @@ export function SignInScreen({navigation}: StackScreenProps<'SignIn'>) {
   );
 }
 
-const useStyles = makeStyles(({spacing, typography}) => ({
+const useStyles = makeStyles(({spacing}) => ({
   main: {flexGrow: 1, paddingTop: spacing.xxl},
-  tagline: {...typography.section, fontWeight: '400'},
 }));

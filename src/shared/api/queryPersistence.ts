@@ -49,7 +49,7 @@ function clearFailure(query: StoredQuery): StoredQuery {
 }
 
 /** Serialises the essential, then the newest queries that fit the size limit. */
-export function serializeCache(client: PersistedClient): string {
+function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries.map(clearFailure);
   const queries: StoredQuery[] = [];
   let characterCount = 0;

@@ -36,6 +36,7 @@ export {List} from './layout/List';
 export {Screen} from './layout/Screen';
 export {ScrollBody} from './layout/ScrollBody';
 export {StackHeader} from './layout/StackHeader';
+export {useIsShortWindow} from './layout/useIsShortWindow';
 export {TabHeader} from './layout/TabHeader';
 export {useRefreshControl} from './layout/useRefreshControl';
 export {useConfirm} from './overlay/ConfirmProvider';

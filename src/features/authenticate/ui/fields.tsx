@@ -69,7 +69,7 @@ export function CodeField<Values extends FieldValues>(
     <FormTextField
       required
       label={t('fields.code')}
-      icon="form-textbox-password"
+      icon="key-outline"
       validate={value =>
         CODE_PATTERN.test(value.trim()) ? undefined : t('fields.codeFormat')
       }

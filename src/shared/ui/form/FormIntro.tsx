@@ -1,4 +1,5 @@
 import {IconTile} from '../display/IconTile';
+import {useIsShortWindow} from '../layout/useIsShortWindow';
 import {Column} from '../primitives/Box';
 import type {IconName} from '../primitives/Icon';
 import {Text} from '../primitives/Text';
@@ -13,9 +14,10 @@ interface Props {
 /** The heading of a screen that holds one short form. */
 export function FormIntro({icon, title, message}: Props) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <Column gap="lg" style={styles.intro}>
-      <IconTile icon={icon} size={56} />
+      {!isShortWindow && <IconTile icon={icon} size={56} />}
       <Column gap="xs">
         <Text role="heading" variant="title">
           {title}
