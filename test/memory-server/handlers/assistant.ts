@@ -6,11 +6,11 @@ type Message = Schemas['AssistantMessage'];
 
 export function buildAssistantMessage(values: Partial<Message> = {}): Message {
   return {
-    id: createId(),
+    id: createId('message'),
     question: 'When do we drain the fryers?',
     answer: 'At close, once the oil has cooled.',
     source: {
-      documentId: createId(),
+      documentId: createId('document'),
       fileName: 'Closing checklist.pdf',
       page: 2,
       excerpt: 'Let oil cool, then drain the fryers.',

@@ -7,7 +7,7 @@ type Gap = Schemas['Gap'];
 
 export function buildGap(values: Partial<Gap> = {}): Gap {
   return {
-    id: createId(),
+    id: createId('gap'),
     question: 'Can I swap a shift by text?',
     status: 'open',
     reason: 'not_covered',

@@ -40,6 +40,7 @@ export const assistant = {
       not_covered: 'Not in your documents',
       model_unavailable: 'Assistant was unavailable',
     },
+    resolvedChip: 'Resolved',
     resolve: 'Resolve',
     resolveLabel: 'Resolve: {{question}}',
     resolveTitle: 'Resolve this gap',

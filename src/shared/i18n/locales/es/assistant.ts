@@ -42,6 +42,7 @@ export const assistant: typeof english = {
       not_covered: 'No está en tus documentos',
       model_unavailable: 'El asistente no respondió',
     },
+    resolvedChip: 'Resuelta',
     resolve: 'Resolver',
     resolveLabel: 'Resolver: {{question}}',
     resolveTitle: 'Resolver esta duda',
