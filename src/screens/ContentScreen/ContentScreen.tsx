@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TeamHeader} from '../../entities/team';
+import {DocumentList} from '../../features/manage-documents';
 import {ProGate} from '../../features/upgrade-plan';
 import type {TabScreenProps} from '../../shared/navigation';
 import {IconButton, Screen, SegmentedControl} from '../../shared/ui';
@@ -53,7 +54,11 @@ export function ContentScreen({navigation, route}: TabScreenProps<'Content'>) {
           onStatusFilterChange={setStatusFilter}
         />
       )}
-      {segment === 'documents' && <ProGate feature="documents">{null}</ProGate>}
+      {segment === 'documents' && (
+        <ProGate feature="documents">
+          <DocumentList />
+        </ProGate>
+      )}
       <AddSheet
         visible={isAddSheetOpen}
         onDismiss={() => setIsAddSheetOpen(false)}

@@ -49,8 +49,10 @@ export function Button({
     <Touchable
       aria-busy={busy}
       disabled={disabled || busy}
-      // The press event is dropped, so `onPress` can be a function with optional parameters.
-      onPress={() => onPress()}
+      // The press event and the result are dropped, so `onPress` can be async or take optional parameters.
+      onPress={() => {
+        onPress();
+      }}
       style={[
         styles.button,
         !compact && styles.regular,
