@@ -59,7 +59,7 @@ func Run(ctx context.Context, service *app.App, options Options) error {
 	}
 	s := &seeder{
 		Options: options, services: service.Services, db: db, passwordHash: string(passwordHash),
-		random: rand.New(rand.NewPCG(1, 2)), now: service.Resources.Clock.Now(), //nolint:gosec // The sample data must be repeatable.
+		random: rand.New(rand.NewPCG(1, 2)), now: service.Resources.Clock.Now(),
 	}
 	if err := s.createSampleData(ctx); err != nil {
 		return fmt.Errorf("seed the database (run with -reset to start again): %w", err)

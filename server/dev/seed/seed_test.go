@@ -2,7 +2,6 @@ package seed_test
 
 import (
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -19,7 +18,7 @@ func TestSeed(t *testing.T) {
 	cfg, err := devenv.LoadConfig()
 	require.NoError(t, err)
 	options := seed.Options{
-		SetTime:       func(now time.Time) { server.Clock.Advance(server.Clock.Until(now)) },
+		SetTime:       server.SetTime,
 		ReceiptSecret: cfg.ReceiptSecret,
 	}
 	require.NoError(t, seed.Run(t.Context(), server.App, options))
