@@ -20,7 +20,7 @@ export function buildMistake(
   fields: Partial<Schemas['Mistake']> = {},
 ): Schemas['Mistake'] {
   return {
-    questionId: createId(),
+    questionId: createId('question'),
     statement: 'The Caesar dressing is safe for a guest with a fish allergy.',
     answer: false,
     explanation: 'It contains anchovies.',

@@ -6,7 +6,7 @@ export function buildOverviewMember(
   fields: Partial<Schemas['OverviewMember']> = {},
 ): Schemas['OverviewMember'] {
   return {
-    id: createId(),
+    id: createId('member'),
     displayName: 'Dev Patel',
     status: 'incomplete',
     quizCount: 0,
