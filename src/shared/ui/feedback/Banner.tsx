@@ -45,7 +45,7 @@ export function Banner({
       gap="md"
       style={[styles.banner, {backgroundColor: colors[`${tone}Container`]}]}>
       <Icon name={icon} size={20} color={tone} />
-      <Row fill wrap gap="none" style={styles.body}>
+      <Row fill wrap gap="md" style={styles.body}>
         <Column gap="none" style={styles.texts}>
           {title ? (
             <Text variant="smallStrong" color={tone}>
@@ -80,7 +80,7 @@ export function Banner({
 
 const useStyles = makeStyles(({radii, sizes, spacing}) => ({
   banner: {paddingHorizontal: spacing.md, borderRadius: radii.control},
-  body: {columnGap: spacing.md, paddingVertical: spacing.md},
+  body: {paddingVertical: spacing.md},
   texts: {flexGrow: 1, flexShrink: 1, flexBasis: 160},
   action: {
     justifyContent: 'center',
