@@ -77,6 +77,8 @@ module.exports = {
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/ban-ts-comment': 'error',
+        // TypeScript reports undefined names, and knows the type-only ones.
+        'no-undef': 'off',
         'no-void': ['error', {allowAsStatement: true}],
       },
     },

@@ -21,7 +21,9 @@ export class MemoryServer {
   /** Replaces the handler of `route` until the returned function is called. */
   override<R extends Route>(route: R, handler: Handler<R>) {
     this.overrides.set(route, handler);
-    return () => void this.overrides.delete(route);
+    return () => {
+      this.overrides.delete(route);
+    };
   }
 
   /** Makes `route` fail until the returned function is called. */

@@ -30,6 +30,7 @@ export {FormIntro} from './form/FormIntro';
 export {FormTextField} from './form/FormTextField';
 export {SearchField} from './form/SearchField';
 export {SelectField} from './form/SelectField';
+export {SubmitButton} from './form/SubmitButton';
 export {TextField} from './form/TextField';
 export {useDiscardGuard} from './form/useDiscardGuard';
 export {List} from './layout/List';

@@ -47,12 +47,16 @@ export class SessionStore {
 
   subscribe = (listener: () => void) => {
     this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
   };
 
   addSignOutHandler(handler: SignOutHandler) {
     this.signOutHandlers.add(handler);
-    return () => void this.signOutHandlers.delete(handler);
+    return () => {
+      this.signOutHandlers.delete(handler);
+    };
   }
 
   /** Reopens the stored session without a network call. */
@@ -109,7 +113,7 @@ export class SessionStore {
       accessToken: session.accessToken,
       refreshToken: session.refreshToken,
       rotateTokens: refreshToken => this.rotateTokens(refreshToken),
-      onUnauthorized: () => void this.close({hasExpired: true}),
+      onUnauthorized: () => this.close({hasExpired: true}),
     });
     const api = createApiClient(this.connection, tokens);
     this.session = {userId: user.id, tokens, cache};

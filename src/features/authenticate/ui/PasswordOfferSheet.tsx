@@ -3,7 +3,13 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useCurrentUser, useSession} from '../../../entities/session';
 import {createSubmitHandler, useApi} from '../../../shared/api';
-import {Button, FormError, Sheet, Text, useSnackbar} from '../../../shared/ui';
+import {
+  Button,
+  Sheet,
+  SubmitButton,
+  Text,
+  useSnackbar,
+} from '../../../shared/ui';
 import {NewPasswordField} from './fields';
 
 /** Offers a new password after a magic link has revoked the earlier one. */
@@ -33,10 +39,9 @@ export function PasswordOfferSheet() {
         name="password"
         onSubmitEditing={submit}
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={t('password.save')}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
       <Button

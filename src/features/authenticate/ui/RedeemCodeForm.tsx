@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../../entities/session';
 import {createSubmitHandler, useApi} from '../../../shared/api';
-import {Button, Column, FormError} from '../../../shared/ui';
+import {Column, SubmitButton} from '../../../shared/ui';
 import {CodeField} from './fields';
 
 interface Props {
@@ -32,10 +32,9 @@ export function RedeemCodeForm({email, linkCode}: Props) {
   return (
     <Column gap="lg">
       <CodeField control={form.control} name="code" onSubmitEditing={submit} />
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={t('signIn.submit')}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
     </Column>

@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {createSubmitHandler} from '../../../shared/api';
-import {Button, Column, FormError} from '../../../shared/ui';
+import {Column, SubmitButton} from '../../../shared/ui';
 import {useRequestCode, type CodePurpose} from '../hooks/useRequestCode';
 import {EmailField} from './fields';
 
@@ -28,10 +28,9 @@ export function RequestCodeForm({purpose, initialEmail, onSent}: Props) {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={t(`${purpose}.send`)}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
     </Column>

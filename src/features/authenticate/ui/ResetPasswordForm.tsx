@@ -2,7 +2,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSession} from '../../../entities/session';
 import {createSubmitHandler, useApi} from '../../../shared/api';
-import {Button, Column, FormError, useSnackbar} from '../../../shared/ui';
+import {Column, SubmitButton, useSnackbar} from '../../../shared/ui';
 import {CodeField, NewPasswordField} from './fields';
 
 export function ResetPasswordForm({email}: {email: string}) {
@@ -31,10 +31,9 @@ export function ResetPasswordForm({email}: {email: string}) {
         name="password"
         onSubmitEditing={submit}
       />
-      <FormError control={control} />
-      <Button
+      <SubmitButton
+        control={control}
         label={t('password.save')}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
     </Column>

@@ -6,9 +6,9 @@ import {useAppNavigation} from '../../../shared/navigation';
 import {
   Button,
   Column,
-  FormError,
   FormTextField,
   Row,
+  SubmitButton,
 } from '../../../shared/ui';
 import {EmailField} from './fields';
 
@@ -55,10 +55,9 @@ export function SignInForm() {
           />
         </Row>
       </Column>
-      <FormError control={control} />
-      <Button
+      <SubmitButton
+        control={control}
         label={t('signIn.submit')}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
       <Button

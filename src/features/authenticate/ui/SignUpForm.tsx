@@ -3,10 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useSession} from '../../../entities/session';
 import {createSubmitHandler, limits, useApi} from '../../../shared/api';
 import {
-  Button,
   Column,
-  FormError,
   FormTextField,
+  SubmitButton,
   useDiscardGuard,
 } from '../../../shared/ui';
 import {EmailField, NewPasswordField} from './fields';
@@ -51,10 +50,9 @@ export function SignUpForm() {
         label={t('fields.password')}
         onSubmitEditing={submit}
       />
-      <FormError control={control} />
-      <Button
+      <SubmitButton
+        control={control}
         label={t('signUp.submit')}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
     </Column>

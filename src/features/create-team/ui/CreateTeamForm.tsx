@@ -8,10 +8,9 @@ import {
 import {createSubmitHandler, limits, useApi} from '../../../shared/api';
 import {useServices} from '../../../shared/services';
 import {
-  Button,
   Column,
-  FormError,
   FormTextField,
+  SubmitButton,
   useDiscardGuard,
 } from '../../../shared/ui';
 
@@ -49,10 +48,9 @@ export function CreateTeamForm() {
         value={typeField.value}
         onChange={typeField.onChange}
       />
-      <FormError control={control} />
-      <Button
+      <SubmitButton
+        control={control}
         label={t('create.submit')}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
     </Column>

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {useOpenTeam} from '../../../entities/team';
 import {createSubmitHandler, useApi} from '../../../shared/api';
 import {
-  Button,
   Column,
-  FormError,
   FormTextField,
   makeStyles,
+  SubmitButton,
   useSnackbar,
 } from '../../../shared/ui';
 
@@ -48,10 +47,9 @@ export function JoinTeamForm({initialCode = ''}: {initialCode?: string}) {
         onSubmitEditing={submit}
         style={styles.code}
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={t('join.submit')}
-        busy={form.formState.isSubmitting}
         onPress={submit}
       />
     </Column>
