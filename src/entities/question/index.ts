@@ -9,3 +9,4 @@ export {useDismissReport, useQuestionReports} from './model/reportQueries';
 export type {Question, QuestionFilter} from './model/types';
 export {QuestionCard} from './ui/QuestionCard';
 export {RemoveQuestionButton} from './ui/RemoveQuestionButton';
+export {SourceCard} from './ui/SourceCard';

@@ -30,7 +30,7 @@ export function buildDocument(values: Partial<Document> = {}): Document {
 }
 
 function describeUpload(form: FormData | undefined): Partial<Document> {
-  const file = form?.get('file');
+  const file: unknown = form?.getAll('file')[0];
   return {
     fileName: file instanceof File ? file.name : '',
     status: 'processing',

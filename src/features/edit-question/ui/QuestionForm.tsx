@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RemoveQuestionButton} from '../../../entities/question';
+import {RemoveQuestionButton, SourceCard} from '../../../entities/question';
 import {limits} from '../../../shared/api';
 import {
   Banner,
@@ -17,7 +17,6 @@ import {AnswerField} from './AnswerField';
 import {RelearnField} from './RelearnField';
 import {RetiredBanner} from './RetiredBanner';
 import {SaveButtons} from './SaveButtons';
-import {SourceCard} from './SourceCard';
 import {TopicField} from './TopicField';
 import {TranslationSection} from './TranslationSection';
 

@@ -83,18 +83,14 @@ export const documents = {
   review: {
     title: 'Review drafts',
     position: '{{position}} of {{total}}',
-    progressLabel: 'Drafts reviewed',
     draft: 'Draft',
     edit: 'Edit draft',
     answer: 'Answer',
     explanation: 'Explanation',
-    sourcePage: '{{fileName}} · page {{page}}',
-    deletedSource: 'Deleted document',
     outdated: 'The file behind this draft was replaced or deleted.',
     approve: 'Approve',
     discard: 'Discard',
-    lastApproved: 'Last draft approved',
-    lastDiscarded: 'Last draft discarded',
+    undo: {approved: 'Undo approval', discarded: 'Undo discard'},
     finishEarly: 'Finish',
     resume: 'Keep reviewing',
     emptyTitle: 'No drafts to review',
@@ -108,7 +104,6 @@ export const documents = {
     discarded_one: '1 draft discarded',
     discarded_other: '{{count}} drafts discarded',
     quizTitle: 'Quiz title',
-    partTitle: '{{title}} {{number}}',
     plan_one: 'They become one quiz, active right away.',
     plan_other:
       'A quiz holds up to 10 questions, so they become {{count}} quizzes, active right away.',
@@ -118,7 +113,7 @@ export const documents = {
     created_other: '{{count}} quizzes are active',
     tooFew: 'A quiz needs 5 questions. Start one and add the rest.',
     startQuiz: 'Start a quiz',
-    notNow: 'Not now',
+    close: 'Close review',
   },
   errors: {
     no_readable_text:

@@ -86,18 +86,14 @@ export const documents: typeof english = {
   review: {
     title: 'Revisar borradores',
     position: '{{position}} de {{total}}',
-    progressLabel: 'Borradores revisados',
     draft: 'Borrador',
     edit: 'Editar borrador',
     answer: 'Respuesta',
     explanation: 'Explicación',
-    sourcePage: '{{fileName}} · página {{page}}',
-    deletedSource: 'Documento eliminado',
     outdated: 'El archivo de este borrador se reemplazó o se eliminó.',
     approve: 'Aprobar',
     discard: 'Descartar',
-    lastApproved: 'Aprobaste el anterior',
-    lastDiscarded: 'Descartaste el anterior',
+    undo: {approved: 'Deshacer aprobación', discarded: 'Deshacer descarte'},
     finishEarly: 'Terminar',
     resume: 'Seguir revisando',
     emptyTitle: 'No hay borradores por revisar',
@@ -112,7 +108,6 @@ export const documents: typeof english = {
     discarded_one: '1 borrador descartado',
     discarded_other: '{{count}} borradores descartados',
     quizTitle: 'Título del quiz',
-    partTitle: '{{title}} {{number}}',
     plan_one: 'Formarán un quiz, activo de inmediato.',
     plan_other:
       'Un quiz tiene hasta 10 preguntas, así que formarán {{count}} quizzes, activos de inmediato.',
@@ -122,7 +117,7 @@ export const documents: typeof english = {
     created_other: '{{count}} quizzes están activos',
     tooFew: 'Un quiz necesita 5 preguntas. Empieza uno y agrega las demás.',
     startQuiz: 'Empezar un quiz',
-    notNow: 'Ahora no',
+    close: 'Cerrar la revisión',
   },
   errors: {
     no_readable_text:
