@@ -52,16 +52,20 @@ export async function generateDrafts(admin: Member, documentId: string) {
   await waitForJob(admin, documentId);
 }
 
-/** Presses the button that opens the file picker and picks a text file. */
+/** Presses the button that opens the file picker and picks a file. */
 export async function chooseFile(
   page: Page,
   buttonName: string,
   name: string,
-  text: string,
+  content: string | Buffer,
 ) {
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   await (
     await chooser
-  ).setFiles({name, mimeType: 'text/plain', buffer: Buffer.from(text)});
+  ).setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
 }

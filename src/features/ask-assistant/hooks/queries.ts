@@ -80,8 +80,11 @@ export function useAskQuestion() {
       );
     },
     // The server may have answered although its response was lost.
-    onError: () => void queryClient.invalidateQueries({queryKey}),
-    onSettled: () =>
-      void queryClient.invalidateQueries({queryKey: buildStatusKey(teamId)}),
+    onError: () => {
+      void queryClient.invalidateQueries({queryKey});
+    },
+    onSettled: () => {
+      void queryClient.invalidateQueries({queryKey: buildStatusKey(teamId)});
+    },
   });
 }
