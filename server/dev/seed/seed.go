@@ -12,6 +12,7 @@ import (
 
 	"truebite.app/server/internal/api"
 	"truebite.app/server/internal/app"
+	"truebite.app/server/internal/jobs"
 	"truebite.app/server/internal/model"
 )
 
@@ -38,6 +39,7 @@ type Options struct {
 
 type seeder struct {
 	Options
+	queue        *jobs.Queue
 	services     api.Services
 	db           *gorm.DB
 	random       *rand.Rand
@@ -58,7 +60,7 @@ func Run(ctx context.Context, service *app.App, options Options) error {
 		return err
 	}
 	s := &seeder{
-		Options: options, services: service.Services, db: db, passwordHash: string(passwordHash),
+		Options: options, services: service.Services, queue: service.Resources.Jobs, db: db, passwordHash: string(passwordHash),
 		random: rand.New(rand.NewPCG(1, 2)), now: service.Resources.Clock.Now(),
 	}
 	if err := s.createSampleData(ctx); err != nil {
@@ -82,10 +84,17 @@ func (s *seeder) createSampleData(ctx context.Context) error {
 	if err := s.reportQuestion(ctx, grill); err != nil {
 		return err
 	}
-	return s.discardDeliveries()
+	if err := s.discardDeliveries(); err != nil {
+		return err
+	}
+	// The server adopts the running queue and stops it on shutdown.
+	if err := s.queue.Start(context.WithoutCancel(ctx)); err != nil {
+		return err
+	}
+	return s.createProData(ctx, grill)
 }
 
-// discardDeliveries keeps the history's mail and pushes from being sent when the server starts.
+// discardDeliveries keeps the history's pushes from being sent when the server starts.
 func (s *seeder) discardDeliveries() error {
 	if err := s.db.Exec("DELETE FROM river_job").Error; err != nil {
 		return err

@@ -45,6 +45,12 @@ func TestSeed(t *testing.T) {
 		}
 		assert.Subset(t, statuses, []model.MemberStatus{model.MemberMetGoal, model.MemberBelowGoal, model.MemberIncomplete, model.MemberResting})
 	})
+	t.Run("the manuals give answers, gaps and drafts", func(t *testing.T) {
+		server.WaitForJobs()
+		assert.Equal(t, 2, server.CountRows("assistant_messages", "source_document_id IS NOT NULL"))
+		assert.Equal(t, 3, server.CountRows("gap_reports", "true"))
+		assert.NotZero(t, server.CountRows("questions", "status = 'draft'"))
+	})
 	t.Run("a second run adds nothing", func(t *testing.T) {
 		require.NoError(t, seed.Run(t.Context(), server.App, options))
 		assert.Equal(t, 2, server.CountRows("teams", "true"))
