@@ -1,4 +1,4 @@
-import axios, {isAxiosError} from 'axios';
+import axios, {HttpStatusCode} from 'axios';
 import {
   BillingError,
   type BillingFactory,
@@ -6,34 +6,51 @@ import {
 } from '../src/shared/services';
 
 const TIMEOUT_MS = 15_000;
-const STATUS_PAYMENT_REQUIRED = 402;
-const STATUS_NO_CONTENT = 204;
+
+function toResult(response: {status: number; data: BillingResult}) {
+  switch (response.status) {
+    case HttpStatusCode.Ok:
+      return response.data;
+    case HttpStatusCode.NoContent:
+    case HttpStatusCode.PreconditionRequired:
+      return null;
+    case HttpStatusCode.PaymentRequired:
+      throw new BillingError('refused');
+    default:
+      throw new BillingError('unreachable');
+  }
+}
 
 /**
- * A `Billing` whose receipts come from the dev server. The team's outcome
- * (grant, lapse, refuse, unreachable) is set with `PUT /dev/billing/{teamId}`.
+ * A `Billing` whose receipts come from the dev server. `PUT /dev/billing/{teamId}`
+ * sets the team's outcome: grant, lapse, refuse, unreachable or code.
  */
 export function createDevBillingFactory(apiUrl: string): BillingFactory {
-  return ({teamId}) => {
-    async function requestReceipt(method: 'GET' | 'POST') {
-      try {
-        const response = await axios.request<BillingResult>({
+  return ({teamId, requestActivationCode}) => {
+    function requestReceipt(method: 'GET' | 'POST') {
+      return axios
+        .request<BillingResult>({
           method,
           url: `${apiUrl}/dev/billing/${teamId}/receipt`,
           timeout: TIMEOUT_MS,
-        });
-        return response.status === STATUS_NO_CONTENT ? null : response.data;
-      } catch (error) {
-        const isRefused =
-          isAxiosError(error) && error.status === STATUS_PAYMENT_REQUIRED;
-        throw new BillingError(isRefused ? 'refused' : 'unreachable');
-      }
+          validateStatus: null,
+        })
+        .catch(() => Promise.reject(new BillingError('unreachable')));
     }
 
+    const getReceipt = async () => toResult(await requestReceipt('GET'));
+
     return {
-      getEntitlement: () => requestReceipt('GET'),
-      purchase: () => requestReceipt('POST'),
-      restore: () => requestReceipt('GET'),
+      getEntitlement: getReceipt,
+      restore: getReceipt,
+      async purchase() {
+        const response = await requestReceipt('POST');
+        if (response.status !== HttpStatusCode.PreconditionRequired) {
+          return toResult(response);
+        }
+        const receipt = await requestActivationCode();
+        return receipt === null ? null : {receipt};
+      },
     };
   };
 }

@@ -1,10 +1,10 @@
 import type {Member} from './accounts';
 import {devServer} from './devServer';
 
-/** `grant` and `lapse` change the plan at once; the others fail later purchases. */
+/** `grant` and `lapse` change the plan at once; the others decide later purchases. */
 export async function setBillingOutcome(
   {team}: Member,
-  outcome: 'grant' | 'lapse' | 'refuse' | 'unreachable',
+  outcome: 'grant' | 'lapse' | 'refuse' | 'unreachable' | 'code',
 ) {
   await devServer.put(`/billing/${team.id}`, {outcome});
 }

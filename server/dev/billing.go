@@ -50,7 +50,8 @@ func (f *billingFake) withAccount(handle billingHandler) fiber.Handler {
 	}
 }
 
-// setOutcome applies "grant" and "lapse" at once; "refuse" and "unreachable" fail later requests.
+// setOutcome applies "grant" and "lapse" at once; "refuse" and "unreachable" fail later
+// requests, and "code" makes the app ask for an activation code, as it does in production.
 func (f *billingFake) setOutcome(c fiber.Ctx, teamID uuid.UUID, account *billingAccount) error {
 	var request struct {
 		Outcome string `json:"outcome"`
@@ -69,6 +70,8 @@ func (f *billingFake) setOutcome(c fiber.Ctx, teamID uuid.UUID, account *billing
 		account.failureStatus = fiber.StatusPaymentRequired
 	case "unreachable":
 		account.failureStatus = fiber.StatusServiceUnavailable
+	case "code":
+		account.failureStatus = fiber.StatusPreconditionRequired
 	default:
 		return fiber.ErrBadRequest
 	}

@@ -1,4 +1,5 @@
-import {createContext, useContext, type PropsWithChildren} from 'react';
+import {createContext, type PropsWithChildren} from 'react';
+import {useRequiredContext} from '../lib';
 import type {Services} from './types';
 
 const ServicesContext = createContext<Services | null>(null);
@@ -11,9 +12,5 @@ export function ServicesProvider({
 }
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (services === null) {
-    throw new Error('useServices was called outside ServicesProvider');
-  }
-  return services;
+  return useRequiredContext(ServicesContext);
 }

@@ -1,7 +1,13 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {createSubmitHandler, limits} from '../../../shared/api';
-import {Banner, Button, Column, FormTextField, Text} from '../../../shared/ui';
+import {
+  Button,
+  Column,
+  FormError,
+  FormTextField,
+  Text,
+} from '../../../shared/ui';
 import {useRedeemReceipt} from '../hooks/useEntitlement';
 import {TeamIdRow} from './TeamIdRow';
 
@@ -15,7 +21,7 @@ export function ActivationForm({teamId, onFinish}: Props) {
   const {t} = useTranslation(['billing', 'common']);
   const redeemReceipt = useRedeemReceipt();
   const form = useForm({defaultValues: {receipt: ''}});
-  const {errors, isSubmitting} = form.formState;
+  const {isSubmitting} = form.formState;
 
   // Redeeming here keeps a mistyped code in its field and out of Billing's storage.
   const submit = createSubmitHandler(form, async ({receipt}) => {
@@ -44,7 +50,7 @@ export function ActivationForm({teamId, onFinish}: Props) {
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      {errors.root && <Banner tone="error" message={errors.root.message} />}
+      <FormError control={form.control} />
       <Button
         label={t('activation.submit')}
         busy={isSubmitting}
