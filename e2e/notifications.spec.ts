@@ -8,9 +8,13 @@ test("manager: a tap on a push opens the other team's Gaps", async ({page}) => {
   const admin = await createTeam();
   const otherTeamAdmin = await createTeam('Taco Sol', admin);
   await grantPro(otherTeamAdmin);
-  const cook = await addStaff(otherTeamAdmin);
   await setNotificationPermission(page, 'granted');
   await openApp(page, admin);
+  await page
+    .getByRole('button', {name: 'Notifications', exact: true})
+    .waitFor();
+  const cook = await addStaff(otherTeamAdmin);
+  // The new badge proves that the socket is open.
   await page.getByRole('button', {name: 'Notifications, 1 unread'}).waitFor();
 
   // A gap report is the one push that quiet hours never delay.

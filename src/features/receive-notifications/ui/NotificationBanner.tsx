@@ -6,12 +6,14 @@ import {Banner} from '../../../shared/ui';
 import {useMarkRead, useNotifications} from '../hooks/useNotifications';
 import {useOpenNotification} from '../hooks/useOpenNotification';
 import {usePermission} from '../hooks/usePermission';
+import {getDestination, HOME} from '../model/destination';
 import {PermissionBanner} from './PermissionBanner';
 
 /** Shows the newest unread notification that could not appear as a push. */
 function UndeliveredBanner({canShowPushes}: {canShowPushes: boolean}) {
   const {t} = useTranslation('notifications');
   const {data: items = []} = useNotifications();
+  const team = useActiveTeam();
   const markRead = useMarkRead();
   const openNotification = useOpenNotification();
   const item = items.find(
@@ -22,12 +24,15 @@ function UndeliveredBanner({canShowPushes}: {canShowPushes: boolean}) {
   if (!item) {
     return null;
   }
+  const leadsToThisScreen =
+    item.teamId === team.id && getDestination(item, team.role) === HOME;
+  const openAction = {label: t('open'), onPress: () => openNotification(item)};
   return (
     <Banner
       icon="bell-outline"
       title={item.title}
       message={item.body}
-      action={{label: t('open'), onPress: () => openNotification(item)}}
+      action={leadsToThisScreen ? undefined : openAction}
       onDismiss={() => markRead.mutate([item.id])}
     />
   );

@@ -8,12 +8,17 @@ import {
 
 function tapNotification({services}: TestApp, teamId: string, kind: string) {
   return act(async () =>
-    services.notifications.tap({teamId, kind, eventKey: 'event'}),
+    services.notifications.tap({
+      teamId,
+      kind,
+      eventKey: 'event',
+      targetId: 'target',
+    }),
   );
 }
 
 async function renderWithSecondTeam(start: 'team' | 'teamChoice') {
-  const secondTeam = buildTeam({name: 'Taco Sol', role: 'admin'});
+  const secondTeam = buildTeam({name: 'Taco Sol', role: 'admin', plan: 'pro'});
   const app = await renderApp({
     start,
     role: 'staff',
@@ -28,13 +33,15 @@ it.each(['team', 'teamChoice'] as const)(
   async start => {
     const {app, secondTeam} = await renderWithSecondTeam(start);
 
-    await tapNotification(app, secondTeam.id, 'member_joined');
+    await tapNotification(app, secondTeam.id, 'document_failed');
 
-    await waitFor(() => expect(getCurrentRouteName()).toBe('Members'));
+    await waitFor(() => expect(getCurrentRouteName()).toBe('Document'));
     await waitFor(() =>
       expect(
-        app.server.getRequests('GET /teams/{teamId}/members').at(-1)?.path,
-      ).toEqual({teamId: secondTeam.id}),
+        app.server
+          .getRequests('GET /teams/{teamId}/documents/{documentId}')
+          .at(-1)?.path,
+      ).toEqual({teamId: secondTeam.id, documentId: 'target'}),
     );
   },
 );
