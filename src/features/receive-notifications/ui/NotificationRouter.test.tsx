@@ -8,17 +8,12 @@ import {
 
 function tapNotification({services}: TestApp, teamId: string, kind: string) {
   return act(async () =>
-    services.notifications.tap({
-      teamId,
-      kind,
-      eventKey: 'event',
-      targetId: 'target',
-    }),
+    services.notifications.tap({teamId, kind, eventKey: 'event'}),
   );
 }
 
 async function renderWithSecondTeam(start: 'team' | 'teamChoice') {
-  const secondTeam = buildTeam({name: 'Taco Sol', role: 'admin', plan: 'pro'});
+  const secondTeam = buildTeam({name: 'Taco Sol', role: 'admin'});
   const app = await renderApp({
     start,
     role: 'staff',
@@ -33,15 +28,14 @@ it.each(['team', 'teamChoice'] as const)(
   async start => {
     const {app, secondTeam} = await renderWithSecondTeam(start);
 
-    await tapNotification(app, secondTeam.id, 'document_failed');
+    await tapNotification(app, secondTeam.id, 'question_reported');
 
-    await waitFor(() => expect(getCurrentRouteName()).toBe('Document'));
+    await waitFor(() => expect(getCurrentRouteName()).toBe('QuestionReports'));
     await waitFor(() =>
       expect(
-        app.server
-          .getRequests('GET /teams/{teamId}/documents/{documentId}')
-          .at(-1)?.path,
-      ).toEqual({teamId: secondTeam.id, documentId: 'target'}),
+        app.server.getRequests('GET /teams/{teamId}/question-reports').at(-1)
+          ?.path,
+      ).toEqual({teamId: secondTeam.id}),
     );
   },
 );
