@@ -110,6 +110,26 @@ test('a short drag springs back without answering', async ({page}) => {
   await expect(page.getByText('1 of 5')).toBeVisible();
 });
 
+for (const [reducedMotion, expectedTransform] of [
+  ['no-preference', /^matrix\(0\.99\d+, 0\.\d+/],
+  ['reduce', /^matrix\(1, 0, 0, 1, [1-9]/],
+] as const) {
+  test(`a dragged card tilts unless motion is reduced: ${reducedMotion}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({reducedMotion});
+    await openApp(page, await createStaffWithQuiz());
+    await pressButton(page, 'Start Allergens');
+
+    await dragCard(page, 100);
+
+    await expect(page.getByTestId('quiz-card')).toHaveCSS(
+      'transform',
+      expectedTransform,
+    );
+  });
+}
+
 test('a press held through the feedback does not answer the next card', async ({
   page,
 }) => {

@@ -113,6 +113,18 @@ test('the timer counts waiting time and pauses during feedback', async () => {
   expect(screen.getByRole('timer')).toHaveAccessibleName('Time 0:05');
 });
 
+test('the ticking timer does not render the card again', async () => {
+  await startQuiz();
+  await advanceTime(1000);
+  const expectedProps = screen.getByTestId('quiz-statement').props;
+
+  await advanceTime(3000);
+
+  expect(screen.getByTestId('quiz-statement').props.style).toBe(
+    expectedProps.style,
+  );
+});
+
 test('setting the clock back an hour does not change the durations sent', async () => {
   const {server} = await startQuiz();
   await answerCards('False');

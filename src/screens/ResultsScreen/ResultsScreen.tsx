@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {getResult, useLocalAttempts} from '../../entities/attempt';
 import {useHome} from '../../entities/home';
 import type {StackScreenProps} from '../../shared/navigation';
@@ -6,6 +7,9 @@ import {Button, Celebration, EmptyState, Screen} from '../../shared/ui';
 import {MissedCards} from './components/MissedCards';
 import {ResultTiles} from './components/ResultTiles';
 import {ScoreSummary} from './components/ScoreSummary';
+
+/** Below this screen height, at 100 % text size, only Done stays pinned. */
+const MIN_HEIGHT_FOR_TWO_BUTTONS = 600;
 
 export function ResultsScreen({
   navigation,
@@ -18,6 +22,7 @@ export function ResultsScreen({
   const isCounted =
     attempt !== undefined && getResult(attempt)?.kind === 'counted';
   const {data: home} = useHome({enabled: isCounted});
+  const {height, fontScale} = useWindowDimensions();
   const done = {label: t('common:actions.done'), onPress: navigation.goBack};
 
   if (!attempt) {
@@ -34,14 +39,18 @@ export function ResultsScreen({
 
   const {mode, quiz} = attempt;
   const progress = isCounted ? home?.progress : undefined;
+  const isTall = height / fontScale >= MIN_HEIGHT_FOR_TWO_BUTTONS;
+  const againButton = (
+    <Button
+      variant="secondary"
+      label={t(`results.again.${mode}`)}
+      onPress={() => navigation.replace('Quiz', {mode, quizId: quiz?.id})}
+    />
+  );
   const footer = (
     <>
       <Button {...done} />
-      <Button
-        variant="secondary"
-        label={t(`results.again.${mode}`)}
-        onPress={() => navigation.replace('Quiz', {mode, quizId: quiz?.id})}
-      />
+      {isTall && againButton}
     </>
   );
   return (
@@ -50,6 +59,7 @@ export function ResultsScreen({
       <ScoreSummary attempt={attempt} progress={progress} />
       <ResultTiles attempt={attempt} />
       <MissedCards attempt={attempt} />
+      {!isTall && againButton}
     </Screen>
   );
 }

@@ -13,7 +13,6 @@ export function AnswerButtons({disabled, onAnswer}: Props) {
     <Row gap="md" align="stretch">
       <Touchable
         disabled={disabled}
-        aria-label={t('false')}
         onPress={() => onAnswer(false)}
         style={[styles.button, styles.false]}>
         <Icon name="arrow-left" color="error" />
@@ -27,7 +26,6 @@ export function AnswerButtons({disabled, onAnswer}: Props) {
       </Touchable>
       <Touchable
         disabled={disabled}
-        aria-label={t('true')}
         onPress={() => onAnswer(true)}
         style={[styles.button, styles.true]}>
         <Text

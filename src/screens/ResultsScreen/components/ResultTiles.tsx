@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {
   computeScore,
   getResult,
@@ -17,6 +18,9 @@ import {
   type IconName,
 } from '../../../shared/ui';
 
+/** At 100 % text size. Tiles that do not fit wrap to the next line. */
+const MIN_TILE_WIDTH = 88;
+
 interface TileProps {
   value: string;
   label: string;
@@ -26,8 +30,9 @@ interface TileProps {
 
 function Tile({value, label, color, icon}: TileProps) {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale}]}>
       <Row accessible role="img" aria-label={`${label}: ${value}`} gap="xs">
         <Text variant="headline" color={color}>
           {value}
@@ -93,7 +98,6 @@ export function ResultTiles({attempt}: {attempt: LocalAttempt}) {
 const useStyles = makeStyles(({spacing}) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: 88,
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: spacing.xs,

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {useCycleText} from '../../../entities/cycle';
 import {formatRank} from '../../../entities/home';
 import type {Schemas} from '../../../shared/api';
@@ -12,10 +13,18 @@ import {
   Text,
 } from '../../../shared/ui';
 
+// At 100 % text size. A narrower column wraps to its own line instead of breaking words.
+const MIN_HEADLINE_WIDTH = 130;
+const MIN_FIGURE_WIDTH = 72;
+
 function Figure({value, label}: {value: string; label: string}) {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   return (
-    <Column accessible gap="none" style={styles.figure}>
+    <Column
+      accessible
+      gap="none"
+      style={[styles.column, {flexBasis: MIN_FIGURE_WIDTH * fontScale}]}>
       <Text variant="headline" color="onFill">
         {value}
       </Text>
@@ -41,6 +50,7 @@ type Props = Pick<Schemas['StaffHome'], 'cycle' | 'progress'>;
 export function ProgressCard({cycle, progress}: Props) {
   const {t} = useTranslation('home');
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const {formatEndsAt} = useCycleText();
   const {requiredCount, rank} = progress;
   const completedCount = Math.min(progress.completedCount, requiredCount);
@@ -57,7 +67,9 @@ export function ProgressCard({cycle, progress}: Props) {
             {completedCount}/{requiredCount}
           </Text>
         </ProgressRing>
-        <Column gap="xs" style={styles.headline}>
+        <Column
+          gap="xs"
+          style={[styles.column, {flexBasis: MIN_HEADLINE_WIDTH * fontScale}]}>
           <Text variant="headline" color="onFill">
             {t(`summary.${getHeadlineKey(progress)}`, {
               count: requiredCount - completedCount,
@@ -89,11 +101,10 @@ export function ProgressCard({cycle, progress}: Props) {
 }
 
 const useStyles = makeStyles(({colors, spacing}) => ({
-  headline: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  column: {flexGrow: 1, flexShrink: 1},
   figures: {
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.onFillDivider,
   },
-  figure: {flexGrow: 1, flexBasis: 72},
 }));

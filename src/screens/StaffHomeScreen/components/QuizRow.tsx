@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import type {HomeQuiz} from '../../../entities/home';
 import {formatDuration} from '../../../shared/lib';
 import {useAppNavigation} from '../../../shared/navigation';
@@ -12,6 +13,9 @@ import {
   type ColorName,
   type IconName,
 } from '../../../shared/ui';
+
+/** Below this screen width, at 100 % text size, the icon and button would squeeze the title. */
+const MIN_WIDE_LAYOUT_WIDTH = 280;
 
 interface MarkProps {
   icon: IconName;
@@ -34,6 +38,8 @@ function StatusMark({icon, color, label}: MarkProps) {
 export function QuizRow({quiz}: {quiz: HomeQuiz}) {
   const {t} = useTranslation('home');
   const navigation = useAppNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
   const {id, title, cards, score, answeredCount} = quiz;
   const openQuiz = () =>
     navigation.navigate('Quiz', {mode: 'quiz', quizId: id});
@@ -42,7 +48,7 @@ export function QuizRow({quiz}: {quiz: HomeQuiz}) {
     const {correctCount, answerCount, durationMs} = score;
     return (
       <ListRow
-        icon="check"
+        icon={isWide ? 'check' : undefined}
         tone="success"
         title={title}
         subtitle={`${correctCount}/${answerCount} · ${formatDuration(
@@ -64,7 +70,7 @@ export function QuizRow({quiz}: {quiz: HomeQuiz}) {
   const action = t(isStarted ? 'quiz.resume' : 'quiz.start');
   return (
     <ListRow
-      icon="cards"
+      icon={isWide ? 'cards' : undefined}
       title={title}
       subtitle={t(isStarted ? 'quiz.answered' : 'quiz.size', {
         answeredCount,
@@ -72,12 +78,14 @@ export function QuizRow({quiz}: {quiz: HomeQuiz}) {
       })}
       onPress={openQuiz}
       action={
-        <Button
-          compact
-          label={action}
-          aria-label={t('quiz.actionLabel', {action, title})}
-          onPress={openQuiz}
-        />
+        isWide && (
+          <Button
+            compact
+            label={action}
+            aria-label={t('quiz.actionLabel', {action, title})}
+            onPress={openQuiz}
+          />
+        )
       }>
       <StatusMark
         icon="cloud-check-outline"
