@@ -58,6 +58,7 @@ test('quizzes per cycle cannot go below the required count', async () => {
   });
 
   await setSwitch('Rotate quizzes for me', true);
+  await screen.findByText('Next cycle');
 
   expect(
     screen.getByRole('button', {name: 'Decrease Quizzes per cycle'}),

@@ -8,6 +8,10 @@ test('the given timezones come first and are not repeated', () => {
   expect(values.lastIndexOf('Europe/Madrid')).toBe(0);
 });
 
+test('zones of the same country come before the rest', () => {
+  expect(listTimezoneOptions(['Europe/Madrid'])[1].subtitle).toContain('Spain');
+});
+
 test('an alias keeps its value and is described by its group', () => {
   expect(listTimezoneOptions(['Asia/Calcutta'])[0]).toMatchObject({
     value: 'Asia/Calcutta',

@@ -1,4 +1,4 @@
-import {rawTimeZones} from '@vvo/tzdb';
+import {getCountryCode, rawTimeZones} from '@vvo/tzdb';
 import type {Option} from '../../../shared/ui';
 
 /** Formats "America/New_York" as "New York". */
@@ -22,12 +22,19 @@ function buildOption(timezone: string): Option<string> {
 }
 
 /**
- * Lists `firstTimezones`, then every other zone from west to east. The names
- * come from bundled data because Hermes has no `Intl.supportedValuesOf`.
+ * Lists `firstTimezones`, then the other zones of their countries, then the rest.
+ * The names are bundled because Hermes has no `Intl.supportedValuesOf`.
  */
 export function listTimezoneOptions(
   firstTimezones: readonly string[],
 ): Option<string>[] {
-  const names = [...firstTimezones, ...rawTimeZones.map(({name}) => name)];
+  const countryCodes = firstTimezones.map(getCountryCode);
+  const nearbyZones = rawTimeZones.filter(({countryCode}) =>
+    countryCodes.includes(countryCode),
+  );
+  const names = [
+    ...firstTimezones,
+    ...[...nearbyZones, ...rawTimeZones].map(({name}) => name),
+  ];
   return [...new Set(names)].map(buildOption);
 }

@@ -45,7 +45,6 @@ export function AutoPilotForm({settings, onRefresh}: Props) {
       onRefresh={onRefresh}>
       <ListGroup>
         <SwitchRow
-          icon="autorenew"
           title={t('autoPilot.enable')}
           subtitle={t('autoPilot.enableHint')}
           value={enabled.value}

@@ -4,6 +4,7 @@ import {limits, type Schemas} from '../../../shared/api';
 import {formatPercent} from '../../../shared/lib';
 import {
   Banner,
+  Column,
   ListGroup,
   SectionTitle,
   Stepper,
@@ -24,10 +25,12 @@ export function GoalFields({control, dueQuizCount}: Props) {
   const {requiredPerCycle, accuracyGoal} = limits.CycleRules;
   return (
     <>
-      <SectionTitle title={t('goal.title')} />
-      <Text variant="small" color="textSecondary">
-        {t('goal.appliesNow')}
-      </Text>
+      <Column gap="none">
+        <SectionTitle title={t('goal.title')} />
+        <Text variant="small" color="textSecondary">
+          {t('goal.appliesNow')}
+        </Text>
+      </Column>
       <ListGroup>
         <Stepper
           title={t('goal.requiredPerCycle')}

@@ -39,7 +39,7 @@ export function RotationFields({control, requiredPerCycle}: Props) {
             title={t('autoPilot.restInterval')}
             min={restInterval.minimum}
             max={restInterval.maximum}
-            formatValue={count => t('autoPilot.restIntervalValue', {count})}
+            subtitle={t('autoPilot.restIntervalHint', {count: interval.value})}
             value={interval.value}
             onChange={interval.onChange}
           />

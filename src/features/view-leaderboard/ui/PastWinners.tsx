@@ -4,16 +4,19 @@ import type {Schemas} from '../../../shared/api';
 import {useAppNavigation} from '../../../shared/navigation';
 import {
   EmptyState,
+  Icon,
   IconTile,
   List,
   ListRow,
   QueryView,
+  Row,
   Skeleton,
+  Text,
 } from '../../../shared/ui';
 import {useEntryText} from '../hooks/useEntryText';
 import {EntryAvatar} from './EntryAvatar';
 
-const AVATAR_SIZE = 44;
+const AVATAR_SIZE = 40;
 
 function PastCycleRow({cycle, winner}: Schemas['PastCycle']) {
   const {t} = useTranslation('leaderboard');
@@ -41,11 +44,17 @@ function PastCycleRow({cycle, winner}: Schemas['PastCycle']) {
       />
     );
   }
-  const {name, score} = getEntryText(winner);
+  const {name, accuracy} = getEntryText(winner);
   return (
     <ListRow
       title={name}
-      subtitle={`${dateRange} · ${score}`}
+      subtitle={dateRange}
+      trailing={
+        <Row gap="xs">
+          <Text variant="bodyStrong">{accuracy}</Text>
+          <Icon name="chevron-right" color="textSecondary" />
+        </Row>
+      }
       leading={<EntryAvatar entry={winner} size={AVATAR_SIZE} />}
       onPress={openStandings}
     />
