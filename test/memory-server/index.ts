@@ -1,4 +1,3 @@
-export {buildTeam, MAILED_CODE, PASSWORD, type Account} from './accounts';
-export {createId} from './createId';
+export {buildTeam, MAILED_CODE, PASSWORD} from './accounts';
 export {ConnectionError, createFieldError, HttpError} from './errors';
 export {MemoryServer} from './MemoryServer';

@@ -23,7 +23,6 @@ export interface ApiConnection {
 
 interface CallOptions {
   signal?: AbortSignal;
-  timeoutMs?: number;
 }
 
 interface UploadOptions {
@@ -75,14 +74,13 @@ export function createApiClient(
     options: unknown,
     overrides: AxiosRequestConfig,
   ): Promise<Result> {
-    const {path, query, body, signal, timeoutMs} = (options ??
-      {}) as UntypedOptions;
+    const {path, query, body, signal} = (options ?? {}) as UntypedOptions;
     const config = {
       url: fillPath(template, path),
       params: query,
       data: body,
       signal,
-      timeout: timeoutMs ?? REQUEST_TIMEOUT_MS,
+      timeout: REQUEST_TIMEOUT_MS,
       ...overrides,
     };
     return tokens
@@ -97,21 +95,21 @@ export function createApiClient(
     ) => request<ResultOf<Operation<M, P>>>(template, options, {method});
   }
 
-  function createDownloadCall<Result>(responseType: 'text' | 'arraybuffer') {
-    return <P extends PathWith<'get'>>(
-      template: P,
-      ...[options]: ArgumentsOf<Operation<'get', P>>
-    ) => request<Result>(template, options, {responseType});
-  }
-
   return {
     get: createJsonCall('get'),
     post: createJsonCall('post'),
     put: createJsonCall('put'),
     patch: createJsonCall('patch'),
     delete: createJsonCall('delete'),
-    downloadText: createDownloadCall<string>('text'),
-    downloadBytes: createDownloadCall<ArrayBuffer>('arraybuffer'),
+
+    downloadBytes<P extends PathWith<'get'>>(
+      template: P,
+      ...[options]: ArgumentsOf<Operation<'get', P>>
+    ) {
+      return request<ArrayBuffer>(template, options, {
+        responseType: 'arraybuffer',
+      });
+    },
 
     /** Posts `form` as multipart data. */
     upload<P extends PathWith<'post'>>(

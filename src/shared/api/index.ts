@@ -6,12 +6,10 @@ export {limits} from './limits.generated';
 export type {Schemas} from './operations';
 export {
   buildTeamKey,
-  buildUserKey,
   invalidateTeamResources,
   notificationListKey,
   removeOtherTeams,
   teamListKey,
-  type LiveResource,
 } from './queryKeys';
 export {QueryProvider} from './QueryProvider';
 export {TokenManager} from './TokenManager';
