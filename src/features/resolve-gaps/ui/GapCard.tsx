@@ -1,15 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Gap} from '../../../entities/gap';
 import {formatRelativeTime} from '../../../shared/lib';
-import {
-  Button,
-  Card,
-  Chip,
-  Column,
-  makeStyles,
-  Row,
-  Text,
-} from '../../../shared/ui';
+import {Button, Card, Chip, Column, Row, Text} from '../../../shared/ui';
 
 function GapChip({gap}: {gap: Gap}) {
   const {t} = useTranslation('assistant');
@@ -37,21 +29,20 @@ interface Props {
 }
 
 export function GapCard({gap, isResolving, onResolvePress}: Props) {
-  const styles = useStyles();
   const {t} = useTranslation('assistant');
   const askCount = t('gaps.askCount', {count: gap.askCount});
   return (
     <Card>
-      <Text variant="bodyStrong">{gap.question}</Text>
-      <Row wrap align="flex-end">
-        <Column gap="sm" style={styles.details}>
-          <Text variant="small" color="textSecondary">
-            {`${askCount} · ${formatRelativeTime(gap.lastAskedAt)}`}
-          </Text>
-          <Row>
-            <GapChip gap={gap} />
-          </Row>
-        </Column>
+      <Column gap="xs">
+        <Text variant="bodyStrong">{gap.question}</Text>
+        <Text
+          variant="small"
+          color="textSecondary">{`${askCount} · ${formatRelativeTime(
+          gap.lastAskedAt,
+        )}`}</Text>
+      </Column>
+      <Row justify="space-between">
+        <GapChip gap={gap} />
         {gap.status === 'open' && (
           <Button
             compact
@@ -66,7 +57,3 @@ export function GapCard({gap, isResolving, onResolvePress}: Props) {
     </Card>
   );
 }
-
-const useStyles = makeStyles(() => ({
-  details: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
-}));

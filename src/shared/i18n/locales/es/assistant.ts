@@ -39,8 +39,8 @@ export const assistant: typeof english = {
     askCount_one: 'Preguntada 1 vez',
     askCount_other: 'Preguntada {{count}} veces',
     reason: {
-      not_covered: 'No está en tus documentos',
-      model_unavailable: 'El asistente no respondió',
+      not_covered: 'Falta en documentos',
+      model_unavailable: 'Falló el asistente',
     },
     resolvedChip: 'Resuelta',
     resolve: 'Resolver',
