@@ -1,6 +1,7 @@
 package api
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"log/slog"
@@ -9,6 +10,7 @@ import (
 	"time"
 
 	"github.com/danielgtaylor/huma/v2"
+	"github.com/danielgtaylor/huma/v2/adapters/humafiber"
 )
 
 const (
@@ -147,6 +149,9 @@ func (r *router) buildGuard(spec route) func(huma.Context, func(huma.Context)) {
 		ctx, cancel := context.WithTimeout(context.WithoutCancel(request.Context()), cmp.Or(spec.Timeout, defaultTimeout))
 		defer cancel()
 		c, err := r.authorize(ctx, request, spec)
+		if err == nil && !spec.IsUpload && hasNULEscape(humafiber.Unwrap(request).Body()) {
+			err = errInvalidValue
+		}
 		if err != nil {
 			body := r.mapError(spec.ID, err)
 			request.SetHeader("Content-Type", "application/json")
@@ -156,6 +161,11 @@ func (r *router) buildGuard(spec route) func(huma.Context, func(huma.Context)) {
 		}
 		next(huma.WithContext(request, context.WithValue(ctx, callerKey{}, c)))
 	}
+}
+
+// hasNULEscape reports whether a string in the JSON text holds NUL, which PostgreSQL cannot store.
+func hasNULEscape(body []byte) bool {
+	return bytes.Contains(bytes.ReplaceAll(body, []byte(`\\`), nil), []byte(`\u0000`))
 }
 
 // mapSlice converts each element. The result is never nil, so it encodes as [] rather than null.

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"truebite.app/server/internal/model"
+	"truebite.app/server/internal/realtime"
 )
 
 const (
@@ -50,6 +51,12 @@ func (s *Service) MarkRead(ctx context.Context, userID uuid.UUID, ids []uuid.UUI
 	return s.DB.WithContext(ctx).Model(&model.Notification{}).
 		Where("user_id = ? AND id = ANY(?) AND read_at IS NULL", userID, model.IDList(ids)).
 		Update("read_at", s.Clock.Now()).Error
+}
+
+// DeleteBySubject deletes the team's notifications that hold the name or text of userID.
+func (s *Service) DeleteBySubject(tx *gorm.DB, teamID, userID uuid.UUID) error {
+	s.Events.Publish(tx, teamID, realtime.ResourceNotifications)
+	return tx.Delete(&model.Notification{}, "team_id = ? AND subject_user_id = ?", teamID, userID).Error
 }
 
 func (s *Service) deleteOld(ctx context.Context) error {

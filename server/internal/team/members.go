@@ -107,6 +107,9 @@ func (s *Service) changeMembership(ctx context.Context, teamID, membershipID uui
 		}
 		if membership.Status == model.MembershipRemoved {
 			s.Events.Disconnect(tx, membership.UserID)
+			if err := s.notifications.DeleteBySubject(tx, teamID, membership.UserID); err != nil {
+				return err
+			}
 		}
 		s.publishRosterChange(tx, teamID)
 		return requireAdmin(tx, teamID)
