@@ -38,6 +38,7 @@ CREATE TABLE questions (
     updated_at             timestamptz NOT NULL
 );
 CREATE INDEX questions_team_index ON questions (team_id, status);
+CREATE INDEX questions_order_index ON questions (team_id, created_at, id);
 CREATE INDEX questions_topic_index ON questions (topic_id);
 CREATE INDEX questions_source_index ON questions (source_document_id) WHERE source_document_id IS NOT NULL;
 

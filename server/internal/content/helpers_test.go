@@ -9,7 +9,7 @@ import (
 	"truebite.app/server/test/apitest"
 )
 
-func startTeam(t *testing.T) (*apitest.Server, *apitest.Team) {
+func startTeam(t testing.TB) (*apitest.Server, *apitest.Team) {
 	t.Helper()
 	server := apitest.Start(t)
 	return server, server.CreateTeam()

@@ -21,7 +21,7 @@ func buildInput(statement string) content.QuestionInput {
 	return content.QuestionInput{QuestionText: content.QuestionText{Statement: statement}, TopicName: "Closing", Language: model.English}
 }
 
-func createInBulk(t *testing.T, server *apitest.Server, team *apitest.Team, inputs ...content.QuestionInput) (created []content.CreatedQuestion, err error) {
+func createInBulk(t testing.TB, server *apitest.Server, team *apitest.Team, inputs ...content.QuestionInput) (created []content.CreatedQuestion, err error) {
 	err = database.Transact(t.Context(), server.DB, func(tx *gorm.DB) error {
 		created, err = server.Services.Content.CreateQuestions(tx, team.ID, inputs)
 		return err

@@ -32,7 +32,7 @@ describe('Quizzes', () => {
   ])('opens %s from the empty state', async (name, expectedRoute) => {
     await renderContent('quizzes');
     await pressButton(name);
-    expect(getCurrentRouteName()).toBe(expectedRoute);
+    await waitFor(() => expect(getCurrentRouteName()).toBe(expectedRoute));
   });
 
   it('offers Pro when a free team picks a manual', async () => {
@@ -48,7 +48,7 @@ describe('Quizzes', () => {
       store.questions.push(buildQuestion()),
     );
     await pressButton(/Make a quiz/);
-    expect(getCurrentRouteName()).toBe('QuizEditor');
+    await waitFor(() => expect(getCurrentRouteName()).toBe('QuizEditor'));
   });
 
   it('marks a due quiz', async () => {
@@ -72,7 +72,7 @@ describe('Quizzes', () => {
       store.questionReports.push(buildQuestionReport()),
     );
     await pressButton(/1 problem reported by staff/);
-    expect(getCurrentRouteName()).toBe('QuestionReports');
+    await waitFor(() => expect(getCurrentRouteName()).toBe('QuestionReports'));
   });
 
   it('lists only the questions to check when their notice is pressed', async () => {
@@ -91,7 +91,7 @@ describe('Quizzes', () => {
     await renderContent('quizzes');
     await pressButton('Add content');
     await pressButton(/Rename or merge/);
-    expect(getCurrentRouteName()).toBe('Topics');
+    await waitFor(() => expect(getCurrentRouteName()).toBe('Topics'));
   });
 });
 

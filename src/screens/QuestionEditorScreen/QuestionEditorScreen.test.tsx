@@ -201,7 +201,19 @@ describe('a translation', () => {
   it('keeps its confirmation when the topic is edited', async () => {
     await renderSavedQuestion(translated);
     await fillField('Topic', 'Fryers');
-    expect(screen.getByRole('checkbox', CONFIRMATION)).toBeChecked();
+    expect(
+      screen.getByText('Staff who use Spanish see this translation.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is unticked by an edit that follows the tick', async () => {
+    await renderSavedQuestion({
+      ...translated,
+      translationStatus: 'unconfirmed',
+    });
+    await fireEvent.press(screen.getByRole('checkbox', CONFIRMATION));
+    await fillField('Statement', 'Oil is drained cold.');
+    expect(screen.getByRole('checkbox', CONFIRMATION)).not.toBeChecked();
   });
 
   it('is drafted unconfirmed on Pro', async () => {

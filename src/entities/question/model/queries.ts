@@ -4,6 +4,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import {buildTeamKey, useApi, type Schemas} from '../../../shared/api';
+import {useIsOnline} from '../../../shared/lib';
 import {mergePages, useContentMutation} from '../../content';
 import {useActiveTeam} from '../../team';
 import type {Question, QuestionFilter} from './types';
@@ -20,6 +21,7 @@ export function useQuestions(filter: QuestionFilter = {}) {
     filter.search?.trim() || undefined,
     SEARCH_DELAY_MS,
   );
+  const isOnline = useIsOnline();
   const query = {...filter, search};
   return useInfiniteQuery({
     queryKey: buildTeamKey(teamId, 'content', 'questions', query),
@@ -32,7 +34,8 @@ export function useQuestions(filter: QuestionFilter = {}) {
     initialPageParam: 0,
     getNextPageParam: page => page.nextOffset,
     select: mergePages,
-    placeholderData: keepPreviousData,
+    // Offline, no new result arrives, so the previous one would pass for it.
+    placeholderData: isOnline ? keepPreviousData : undefined,
     meta: search ? {persistence: 'none'} : undefined,
   });
 }

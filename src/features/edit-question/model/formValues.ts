@@ -28,7 +28,7 @@ export function buildFormValues(
     language: question.language ?? getLanguage(),
     translatedStatement: question.translatedStatement ?? '',
     translatedExplanation: question.translatedExplanation ?? '',
-    confirmTranslation: question.translationStatus === 'confirmed',
+    confirmTranslation: false,
     relearn: false,
   };
 }

@@ -71,7 +71,10 @@ export function QuestionForm({header, ...options}: Props) {
       />
       <TopicField form={form} />
       {question?.source && <SourceCard source={question.source} />}
-      <TranslationSection form={form} />
+      <TranslationSection
+        form={form}
+        wasConfirmed={question?.translationStatus === 'confirmed'}
+      />
       {question?.status === 'approved' && (
         <RelearnField control={form.control} savedAnswer={question.answer} />
       )}

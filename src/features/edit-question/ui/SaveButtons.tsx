@@ -17,7 +17,7 @@ export function SaveButtons({status, pendingAction, onSubmit}: Props) {
     busy: pendingAction === action,
     disabled: pendingAction !== undefined,
     onPress: () => onSubmit(action),
-    style: styles.button,
+    style: action === 'save' ? styles.shortButton : styles.longButton,
   });
   const isDraft = status === 'draft';
   return (
@@ -44,4 +44,7 @@ export function SaveButtons({status, pendingAction, onSubmit}: Props) {
   );
 }
 
-const useStyles = makeStyles(() => ({button: {flexGrow: 1, flexShrink: 1}}));
+const useStyles = makeStyles(() => ({
+  shortButton: {flexGrow: 1},
+  longButton: {flexGrow: 1, flexShrink: 1},
+}));

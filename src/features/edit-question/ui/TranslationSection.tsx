@@ -6,7 +6,6 @@ import {limits} from '../../../shared/api';
 import {languages} from '../../../shared/i18n';
 import {
   Button,
-  Checkbox,
   FormTextField,
   ListGroup,
   ListRow,
@@ -15,8 +14,15 @@ import {
 } from '../../../shared/ui';
 import type {QuestionFormApi} from '../model/formValues';
 import {DraftTranslationButton} from './DraftTranslationButton';
+import {TranslationConfirmation} from './TranslationConfirmation';
 
-export function TranslationSection({form}: {form: QuestionFormApi}) {
+interface Props {
+  form: QuestionFormApi;
+  /** Whether the saved question has a confirmed translation. */
+  wasConfirmed: boolean;
+}
+
+export function TranslationSection({form, wasConfirmed}: Props) {
   const {t} = useTranslation('content');
   const {control} = form;
   const [isExpanded, setIsExpanded] = useState(
@@ -92,23 +98,10 @@ export function TranslationSection({form}: {form: QuestionFormApi}) {
         counter
         multiline
       />
-      <Controller
-        control={control}
-        name="confirmTranslation"
-        render={({field}) => (
-          <ListGroup>
-            <Checkbox
-              title={t('translation.confirm')}
-              subtitle={
-                field.value
-                  ? t('translation.shown', {language})
-                  : t('translation.withheld')
-              }
-              checked={field.value}
-              onChange={field.onChange}
-            />
-          </ListGroup>
-        )}
+      <TranslationConfirmation
+        form={form}
+        wasConfirmed={wasConfirmed}
+        languageName={language}
       />
     </>
   );

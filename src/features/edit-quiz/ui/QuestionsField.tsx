@@ -3,7 +3,7 @@ import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {countMissingQuestions, MAX_QUIZ_SIZE} from '../../../entities/quiz';
 import {translateError} from '../../../shared/i18n';
-import {Banner, Button, Chip, SectionTitle} from '../../../shared/ui';
+import {Banner, Button, Chip, SectionTitle, Text} from '../../../shared/ui';
 import type {QuizFormValues} from '../model/useQuizForm';
 import {QuestionPicker} from './QuestionPicker';
 import {SelectedQuestions} from './SelectedQuestions';
@@ -45,7 +45,9 @@ export function QuestionsField({control}: {control: Control<QuizFormValues>}) {
         />
       )}
       {!error && missingCount > 0 && (
-        <Banner message={t('quizEditor.missingCount', {count: missingCount})} />
+        <Text variant="small" color="textSecondary">
+          {t('quizEditor.missingCount', {count: missingCount})}
+        </Text>
       )}
       <Button
         variant="tonal"

@@ -61,6 +61,7 @@ export function QuizList({onShowQuestions}: Props) {
             />
           )}
           contentContainerStyle={styles.content}
+          ListHeaderComponentStyle={styles.header}
           onRefresh={() =>
             Promise.all([query.refetch(), summaryQuery.refetch()])
           }
@@ -89,5 +90,6 @@ export function QuizList({onShowQuestions}: Props) {
 
 const useStyles = makeStyles(({spacing}) => ({
   content: {flexGrow: 1, paddingHorizontal: spacing.lg},
+  header: {marginBottom: spacing.sm},
   lastRow: {marginBottom: spacing.md},
 }));
