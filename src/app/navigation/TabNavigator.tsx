@@ -146,7 +146,8 @@ const useStyles = makeStyles(({spacing}) => ({
   label: {
     fontSize: 11,
     lineHeight: 16,
-    fontWeight: '600',
+    fontFamily: 'System',
+    fontWeight: '500',
     marginHorizontal: -spacing.xs,
     maxWidth: 120,
   },

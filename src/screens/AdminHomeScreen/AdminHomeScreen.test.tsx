@@ -70,7 +70,7 @@ test('compares accuracy with the last cycle that had answers', async () => {
     ],
   });
   expect(
-    await screen.findByText('Team accuracy 85%, up 6 points'),
+    await screen.findByText('Accuracy 85%, up 6 points'),
   ).toBeOnTheScreen();
 });
 

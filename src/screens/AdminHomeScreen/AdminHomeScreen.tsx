@@ -27,7 +27,7 @@ export function AdminHomeScreen() {
       }>
       <QueryView
         query={query}
-        skeleton={<Skeleton heights={[132, 204, 132]} />}>
+        skeleton={<Skeleton heights={[176, 204, 132]} />}>
         {overview => (
           <List
             grouped

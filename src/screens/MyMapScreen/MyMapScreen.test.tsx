@@ -41,7 +41,7 @@ test('names the state and counts of each tile', async () => {
   await renderMyMap(addTopics);
   expect(
     await screen.findByRole('button', {
-      name: 'Allergens, Learning, 31%, 5 known · 8 learning 3 not asked',
+      name: 'Allergens, Learning, 31%, 5 known, 8 learning, 3 not asked',
     }),
   ).toBeOnTheScreen();
 });

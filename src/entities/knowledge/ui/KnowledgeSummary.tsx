@@ -3,9 +3,7 @@ import type {Schemas} from '../../../shared/api';
 import {Card, Chip, Column, Row, Text} from '../../../shared/ui';
 import {formatPercentKnown} from '../lib/formatPercentKnown';
 import {KnowledgeBar} from './KnowledgeBar';
-import {STATE_APPEARANCE} from '../model/stateAppearance';
-
-const STATES = ['known', 'learning', 'unasked'] as const;
+import {KNOWLEDGE_STATES, STATE_APPEARANCE} from '../model/stateAppearance';
 
 interface Props {
   progress: Schemas['KnowledgeProgress'];
@@ -34,7 +32,7 @@ export function KnowledgeSummary({progress, isOwn}: Props) {
         </Row>
         <KnowledgeBar progress={progress} />
         <Row wrap>
-          {STATES.map(state => (
+          {KNOWLEDGE_STATES.map(state => (
             <Chip
               key={state}
               {...STATE_APPEARANCE[state]}

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {
   formatPercentKnown,
+  KNOWLEDGE_STATES,
   KnowledgeBar,
   STATE_APPEARANCE,
 } from '../../../entities/knowledge';
@@ -17,19 +19,21 @@ export function TopicTile({topic: {name, progress}, onPress}: Props) {
   const {t} = useTranslation('knowledge');
   const {tone, icon} = STATE_APPEARANCE[progress.state];
   const percent = formatPercentKnown(progress.percentKnown);
-  const known = t('counts.known', {count: progress.knownCount});
-  const learning = t('counts.learning', {count: progress.learningCount});
-  const unasked = t('counts.unasked', {count: progress.unaskedCount});
   const counts =
     progress.questionCount === 0
-      ? t('map.noQuestions')
-      : `${known} · ${learning}\n${unasked}`;
+      ? [t('map.noQuestions')]
+      : KNOWLEDGE_STATES.map(state =>
+          t(`counts.${state}`, {count: progress[`${state}Count`]}),
+        );
   return (
     <Card
       tone={tone}
-      aria-label={`${name}, ${t(
-        `states.${progress.state}`,
-      )}, ${percent}, ${counts}`}
+      aria-label={[
+        name,
+        t(`states.${progress.state}`),
+        percent,
+        ...counts,
+      ].join(', ')}
       onPress={onPress}
       style={styles.tile}>
       <Row justify="space-between">
@@ -42,14 +46,19 @@ export function TopicTile({topic: {name, progress}, onPress}: Props) {
         {name}
       </Text>
       <KnowledgeBar progress={progress} trackColor="surface" />
-      <Text variant="caption" color={tone}>
-        {counts}
-      </Text>
+      <View style={styles.counts}>
+        {counts.map(count => (
+          <Text key={count} variant="caption" color={tone}>
+            {count}
+          </Text>
+        ))}
+      </View>
     </Card>
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({spacing}) => ({
+  counts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md},
   tile: {flexGrow: 1},
   name: {flexGrow: 1},
 }));

@@ -16,22 +16,22 @@ function roundAccuracy({correctCount, answerCount}: TrendPoint): number {
 function describeAccuracy(
   trend: TrendPoint[],
   t: TFunction<'overview'>,
-): string[] {
+): string | undefined {
   const [current, previous] = trend
     .filter(point => point.answerCount > 0)
     .reverse();
   if (!current?.isOpen) {
-    return [];
+    return undefined;
   }
   const accuracy = formatPercent(roundAccuracy(current));
   const change = previous
     ? roundAccuracy(current) - roundAccuracy(previous)
     : 0;
   if (change === 0) {
-    return [t('summary.accuracy', {accuracy})];
+    return t('summary.accuracy', {accuracy});
   }
   const key = change > 0 ? 'summary.accuracyUp' : 'summary.accuracyDown';
-  return [t(key, {accuracy, count: Math.abs(change)})];
+  return t(key, {accuracy, count: Math.abs(change)});
 }
 
 export function GoalSummary({overview}: {overview: Schemas['Overview']}) {
@@ -52,10 +52,8 @@ export function GoalSummary({overview}: {overview: Schemas['Overview']}) {
           ? t('summary.nothingDue')
           : t('summary.metGoal', {count: metGoalCount})
       }
-      details={[
-        ...describeAccuracy(trend, t),
-        formatEndsAt({endsAt, timezone}),
-      ]}
+      subtitle={describeAccuracy(trend, t)}
+      deadline={formatEndsAt({endsAt, timezone})}
     />
   );
 }

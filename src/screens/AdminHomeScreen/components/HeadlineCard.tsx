@@ -1,5 +1,13 @@
 import {getFraction} from '../../../shared/lib';
-import {Column, ProgressRing, Row, SummaryCard, Text} from '../../../shared/ui';
+import {
+  Column,
+  Icon,
+  makeStyles,
+  ProgressRing,
+  Row,
+  SummaryCard,
+  Text,
+} from '../../../shared/ui';
 
 const MAX_LARGE_LABEL_LENGTH = 5;
 
@@ -7,14 +15,16 @@ interface Props {
   count: number;
   total: number;
   title: string;
-  details: string[];
+  subtitle?: string;
+  deadline?: string;
 }
 
-export function HeadlineCard({count, total, title, details}: Props) {
+export function HeadlineCard({count, total, title, subtitle, deadline}: Props) {
+  const styles = useStyles();
   const label = total === 0 ? '–' : `${count}/${total}`;
   return (
     <SummaryCard>
-      <Row gap="xl">
+      <Row gap="lg">
         <ProgressRing fraction={getFraction(count, total)}>
           <Text
             variant={
@@ -29,13 +39,32 @@ export function HeadlineCard({count, total, title, details}: Props) {
           <Text variant="headline" color="onFill" maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
-          {details.map(detail => (
-            <Text key={detail} variant="small" color="onFill">
-              {detail}
+          {subtitle ? (
+            <Text variant="small" color="onFill">
+              {subtitle}
             </Text>
-          ))}
+          ) : null}
         </Column>
       </Row>
+      {deadline ? (
+        <Row style={styles.deadline}>
+          <Icon name="clock-outline" size={18} color="onFill" />
+          <Column fill>
+            <Text variant="small" color="onFill">
+              {deadline}
+            </Text>
+          </Column>
+        </Row>
+      ) : null}
     </SummaryCard>
   );
 }
+
+const useStyles = makeStyles(({colors, spacing}) => ({
+  deadline: {
+    marginBottom: -spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.onFillDivider,
+  },
+}));

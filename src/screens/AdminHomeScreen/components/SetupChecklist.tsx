@@ -33,7 +33,7 @@ export function SetupChecklist({setup}: {setup: Setup}) {
         count={doneCount}
         total={STEPS.length}
         title={t('setup.title')}
-        details={[t('setup.progress', {doneCount, stepCount: STEPS.length})]}
+        subtitle={t('setup.progress', {doneCount, stepCount: STEPS.length})}
       />
       <ListGroup>
         {STEPS.map(({key, icon}) =>

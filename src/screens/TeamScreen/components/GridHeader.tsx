@@ -65,9 +65,10 @@ const useStyles = makeStyles(({colors}) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
+    marginHorizontal: -2,
     paddingBottom: 2,
   },
-  topicName: {fontSize: 11, lineHeight: 13, maxWidth: '100%'},
+  topicName: {fontSize: 10.5, lineHeight: 13, maxWidth: '100%'},
   average: {
     flex: 1,
     alignItems: 'center',

@@ -45,15 +45,14 @@ export function GridRow({grid, edge, name, renderCell}: Props) {
   );
 }
 
-const OUTLINE_WIDTH = 1.5;
-const CELL_PADDING = 3;
+const OUTLINE_WIDTH = 2;
 
 const useStyles = makeStyles(({colors, radii}) => ({
   row: {flexDirection: 'row'},
   name: {justifyContent: 'center', zIndex: 1, backgroundColor: colors.surface},
-  cell: {paddingHorizontal: CELL_PADDING, paddingVertical: 2},
+  cell: {paddingHorizontal: 2, paddingVertical: 2},
   highlighted: {
-    paddingHorizontal: CELL_PADDING - OUTLINE_WIDTH,
+    paddingHorizontal: 1.5,
     borderLeftWidth: OUTLINE_WIDTH,
     borderRightWidth: OUTLINE_WIDTH,
     borderColor: colors.error,

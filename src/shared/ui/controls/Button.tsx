@@ -84,6 +84,7 @@ const useStyles = makeStyles(({radii, sizes, spacing}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    flexShrink: 1,
     minWidth: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

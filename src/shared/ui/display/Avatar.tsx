@@ -28,7 +28,7 @@ export function Avatar({name, size = 36, tone = pickTone(name)}: Props) {
   return (
     <View aria-hidden style={[styles.avatar, appearance]}>
       <Text
-        variant="bodyStrong"
+        variant="section"
         color={tone}
         allowFontScaling={false}
         style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>

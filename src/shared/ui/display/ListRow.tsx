@@ -87,5 +87,5 @@ const useStyles = makeStyles(({spacing}) => ({
     minHeight: 56,
     paddingVertical: spacing.md,
   },
-  trailing: {maxWidth: '45%'},
+  trailing: {maxWidth: '50%'},
 }));

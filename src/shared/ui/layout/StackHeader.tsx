@@ -47,6 +47,6 @@ export function StackHeader({title, subtitle, actions}: Props) {
 }
 
 const useStyles = makeStyles(({spacing}) => ({
-  header: {minHeight: 60, paddingVertical: spacing.sm},
+  header: {minHeight: 64, paddingTop: spacing.sm, paddingBottom: spacing.md},
   backButton: {marginLeft: -10},
 }));

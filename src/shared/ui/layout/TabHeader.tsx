@@ -37,13 +37,14 @@ export function TabHeader({title, teamName, onTeamPress, actions}: Props) {
           {title}
         </Text>
       </View>
-      {actions}
+      {actions ? <Row style={styles.actions}>{actions}</Row> : null}
     </Row>
   );
 }
 
 const useStyles = makeStyles(({spacing}) => ({
   header: {paddingBottom: spacing.md},
+  actions: {paddingTop: spacing.md},
   titles: {flex: 1, alignItems: 'flex-start'},
   // The 44-point target overlaps the title, which keeps the two lines close.
   teamButton: {

@@ -1,10 +1,8 @@
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
-import {Modal, Portal} from 'react-native-paper';
+import {ScrollView, View} from 'react-native';
 import {Text} from '../primitives/Text';
 import {makeStyles} from '../theme';
-import {useOverlay} from './OverlayHost';
+import {Overlay} from './Overlay';
 
 interface Props {
   title: string;
@@ -15,37 +13,30 @@ interface Props {
 /** A centred modal that is open while mounted. */
 export function Dialog({title, onDismiss, children}: Props) {
   const styles = useStyles();
-  const {t} = useTranslation();
-  useOverlay(true);
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('actions.close')}
-        style={styles.modal}
-        contentContainerStyle={styles.dialog}>
-        <ScrollView
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          contentContainerStyle={styles.content}>
+    <Overlay visible onDismiss={onDismiss} style={styles.frame}>
+      <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
           <Text role="heading" variant="headline">
             {title}
           </Text>
           {children}
         </ScrollView>
-      </Modal>
-    </Portal>
+      </View>
+    </Overlay>
   );
 }
 
 const useStyles = makeStyles(({colors, radii, spacing}) => ({
-  modal: {alignItems: 'center', padding: spacing.xxl},
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+  },
   dialog: {
     width: '100%',
     maxWidth: 400,
-    maxHeight: '100%',
+    maxHeight: '85%',
     borderRadius: radii.large,
     backgroundColor: colors.surface,
   },

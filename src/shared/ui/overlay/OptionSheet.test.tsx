@@ -41,3 +41,9 @@ test('hides the screen behind it from screen readers', async () => {
   await renderSheet(3);
   expect(screen.queryByText('Screen content')).not.toBeOnTheScreen();
 });
+
+test('closes when the backdrop is pressed', async () => {
+  const {onDismiss} = await renderSheet(3);
+  await userEvent.press(screen.getByRole('button', {name: 'Close'}));
+  expect(onDismiss).toHaveBeenCalledTimes(1);
+});

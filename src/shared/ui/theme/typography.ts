@@ -6,11 +6,11 @@ export const typography = {
   headline: {fontSize: 20, lineHeight: 26, fontWeight: '700'},
   section: {fontSize: 18, lineHeight: 24, fontWeight: '700'},
   body: {fontSize: 16, lineHeight: 22, fontWeight: '400'},
-  bodyStrong: {fontSize: 16, lineHeight: 22, fontWeight: '600'},
+  bodyStrong: {fontSize: 16, lineHeight: 22, fontWeight: '500'},
   small: {fontSize: 14, lineHeight: 20, fontWeight: '400'},
-  smallStrong: {fontSize: 14, lineHeight: 20, fontWeight: '600'},
+  smallStrong: {fontSize: 14, lineHeight: 20, fontWeight: '500'},
   caption: {fontSize: 12, lineHeight: 16, fontWeight: '400'},
-  captionStrong: {fontSize: 12, lineHeight: 16, fontWeight: '600'},
+  captionStrong: {fontSize: 12, lineHeight: 16, fontWeight: '500'},
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

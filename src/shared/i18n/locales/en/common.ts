@@ -76,7 +76,6 @@ export const common = {
     not_found: 'This is no longer available.',
     rate_limited: 'Too many tries. Wait a few minutes and try again.',
     invalid_request: 'Check what you entered and try again.',
-    pro_required: 'This is part of Truebite Pro.',
     request_too_large: 'That is too large to send.',
     conflict: 'Someone else just changed this. Refresh and try again.',
     unavailable: 'Truebite is unavailable right now. Try again in a moment.',

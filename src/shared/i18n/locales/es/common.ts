@@ -80,7 +80,6 @@ export const common: typeof english = {
     rate_limited:
       'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
     invalid_request: 'Revisa lo que escribiste e inténtalo de nuevo.',
-    pro_required: 'Esto es parte de Truebite Pro.',
     request_too_large: 'Es demasiado grande para enviarlo.',
     conflict:
       'Alguien más acaba de cambiar esto. Actualiza e inténtalo de nuevo.',

@@ -27,13 +27,11 @@ export const overview: typeof english = {
     metGoal_one: '1 persona cumplió la meta',
     metGoal_other: '{{count}} personas cumplieron la meta',
     nothingDue: 'No hay quizzes pendientes',
-    accuracy: 'Precisión del equipo: {{accuracy}}',
-    accuracyUp_one: 'Precisión del equipo: {{accuracy}}, 1 punto más',
-    accuracyUp_other:
-      'Precisión del equipo: {{accuracy}}, {{count}} puntos más',
-    accuracyDown_one: 'Precisión del equipo: {{accuracy}}, 1 punto menos',
-    accuracyDown_other:
-      'Precisión del equipo: {{accuracy}}, {{count}} puntos menos',
+    accuracy: '{{accuracy}} de precisión',
+    accuracyUp_one: '{{accuracy}} de precisión, 1 punto más',
+    accuracyUp_other: '{{accuracy}} de precisión, {{count}} puntos más',
+    accuracyDown_one: '{{accuracy}} de precisión, 1 punto menos',
+    accuracyDown_other: '{{accuracy}} de precisión, {{count}} puntos menos',
   },
   attention: {
     title: 'Requiere atención',
@@ -83,7 +81,7 @@ export const overview: typeof english = {
     joined: 'Se unió el {{date}}',
     behind: 'Aún no cumple la meta',
     trainingRecord: 'Registro de capacitación',
-    rank: 'Puesto {{rank}}',
+    rank: '#{{rank}}',
     attempts: 'Últimos quizzes',
     reviewDeck: 'Tarjetas de repaso',
     kinds: {
