@@ -104,7 +104,9 @@ func getRequestLimits(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
 	if bytes.HasPrefix(header.ContentType(), []byte(fiber.MIMEMultipartForm)) {
 		return fasthttp.RequestConfig{ReadTimeout: uploadReadTimeout}
 	}
-	return fasthttp.RequestConfig{MaxRequestBodySize: maxJSONBodyBytes}
+	// Past this size the connection is closed unread, which can cost the client the
+	// response. The margin lets a merely oversized body receive the operation's 413.
+	return fasthttp.RequestConfig{MaxRequestBodySize: 4 * maxJSONBodyBytes}
 }
 
 // writeServerError answers the failures that occur outside an operation.
