@@ -22,6 +22,7 @@ import {
 import {createOverviewRecords, overviewHandlers} from './handlers/overview';
 import {profileHandlers} from './handlers/profile';
 import {teamsHandlers} from './handlers/teams';
+import {createTransferRecords, transferHandlers} from './handlers/transfer';
 import type {Handler, Route} from './types';
 
 /** Creates the empty records of every area. */
@@ -39,6 +40,7 @@ export function createStore() {
     ...createKnowledgeRecords(),
     ...createNotificationRecords(),
     ...createOverviewRecords(),
+    ...createTransferRecords(),
   };
 }
 
@@ -62,4 +64,5 @@ export const handlers: {[R in Route]: Handler<R>} = {
   ...overviewHandlers,
   ...profileHandlers,
   ...teamsHandlers,
+  ...transferHandlers,
 };
