@@ -50,11 +50,13 @@ function runHermesc(bundlePath: string, bytecodePath: string) {
   });
 }
 
+/** Metro writes an index map, with one section for each module. */
 function findDevelopmentSources(sourceMapPath: string): string[] {
-  const sourceMap: {sources: string[]} = JSON.parse(
+  const sourceMap: {sections: {map: {sources: string[]}}[]} = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );
-  return sourceMap.sources
+  return sourceMap.sections
+    .flatMap(section => section.map.sources)
     .map(source => relative('.', source))
     .filter(source => DEVELOPMENT_DIRECTORIES.includes(source.split(sep)[0]));
 }

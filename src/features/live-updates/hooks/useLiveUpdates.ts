@@ -37,7 +37,7 @@ export function useLiveUpdates(
         createSocket,
         getAccessToken,
         // The server does not replay the events that a closed socket missed.
-        onOpen: () => void queryClient.invalidateQueries(),
+        onOpen: () => queryClient.invalidateQueries(),
         onMessage: message => handleMessage(message),
       });
 
