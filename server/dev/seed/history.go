@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"truebite.app/server/internal/attempt"
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/cycle"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/leaderboard"
@@ -113,7 +114,7 @@ func (s *seeder) submitAttempt(ctx context.Context, m member, open model.Cycle, 
 	return s.services.Attempts.Submit(ctx, submission)
 }
 
-func computeErrorRate(p person, card home.Card, cycleIndex int) float64 {
+func computeErrorRate(p person, card content.Card, cycleIndex int) float64 {
 	// The statement's hash gives each question a stable difficulty from 0 to 2.
 	hash := fnv.New32a()
 	hash.Write([]byte(card.Statement))

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/home"
 	"truebite.app/server/internal/leaderboard"
 	"truebite.app/server/internal/model"
@@ -115,4 +116,4 @@ func toQuizCards(deck home.Deck) QuizCards {
 	return QuizCards{ID: deck.QuizID, Version: deck.Version, Title: deck.Title, Cards: mapSlice(deck.Cards, toCard)}
 }
 
-func toCard(card home.Card) Card { return Card(card) }
+func toCard(card content.Card) Card { return Card(card) }

@@ -1,68 +1,28 @@
 package home
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/model"
 )
-
-// Card is a question in the reader's language, with all that the phone needs to give feedback offline.
-type Card struct {
-	QuestionID  uuid.UUID
-	Revision    int
-	Statement   string
-	Answer      bool
-	Explanation string
-	TopicName   string
-}
 
 // Deck is one version of a quiz with its cards.
 type Deck struct {
 	QuizID  uuid.UUID
 	Version int
 	Title   string
-	Cards   []Card
+	Cards   []content.Card
 }
 
-// cardIndex holds cards by question id.
-type cardIndex map[uuid.UUID]Card
-
-func loadCards(db *gorm.DB, teamID uuid.UUID, questionIDs model.IDList, language model.Language) (cardIndex, error) {
-	var rows []struct {
-		model.Question
-		Topic model.Topic `gorm:"embedded;embeddedPrefix:topic_"`
-	}
-	err := db.Raw(`
-		SELECT q.id, q.revision, q.statement, q.answer, q.explanation, q.language,
-		       q.translated_statement, q.translated_explanation, q.translation_status,
-		       t.name AS topic_name, t.language AS topic_language, t.translated_name AS topic_translated_name
-		FROM questions q JOIN topics t ON t.id = q.topic_id
-		WHERE q.team_id = ? AND q.id = ANY(?)`, teamID, questionIDs).Scan(&rows).Error
-	if err != nil {
-		return nil, fmt.Errorf("load cards of team %s: %w", teamID, err)
-	}
-	cards := make(cardIndex, len(rows))
-	for _, row := range rows {
-		statement, explanation := row.LocalizeText(language)
-		cards[row.ID] = Card{
-			QuestionID: row.ID, Revision: row.Revision, Statement: statement, Answer: row.Answer,
-			Explanation: explanation, TopicName: row.Topic.LocalizeName(language),
-		}
-	}
-	return cards, nil
-}
-
-func (index cardIndex) selectCards(questionIDs model.IDList) []Card {
-	cards := make([]Card, len(questionIDs))
+func selectCards(index map[uuid.UUID]content.Card, questionIDs model.IDList) []content.Card {
+	cards := make([]content.Card, len(questionIDs))
 	for position, questionID := range questionIDs {
 		cards[position] = index[questionID]
 	}
 	return cards
 }
 
-func (index cardIndex) buildDeck(quiz model.Quiz, language model.Language) Deck {
-	return Deck{QuizID: quiz.ID, Version: quiz.Version, Title: quiz.LocalizeTitle(language), Cards: index.selectCards(quiz.QuestionIDs)}
+func buildDeck(index map[uuid.UUID]content.Card, quiz model.Quiz, language model.Language) Deck {
+	return Deck{QuizID: quiz.ID, Version: quiz.Version, Title: quiz.LocalizeTitle(language), Cards: selectCards(index, quiz.QuestionIDs)}
 }

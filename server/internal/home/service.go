@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/infra"
 	"truebite.app/server/internal/leaderboard"
 	"truebite.app/server/internal/model"
@@ -35,7 +36,7 @@ type Home struct {
 	DueDecks   []Deck
 	// CountedAttempts holds the member's counted attempts in Cycle by quiz id.
 	CountedAttempts map[uuid.UUID]model.Attempt
-	ReviewCards     []Card
+	ReviewCards     []content.Card
 	// ReviewLearningCount is the number of ReviewCards that are not known yet.
 	ReviewLearningCount int
 }
@@ -64,11 +65,11 @@ func (s *Service) GetPreview(ctx context.Context, teamID, quizID uuid.UUID, lang
 	if err := db.Where("team_id = ? AND id = ?", teamID, quizID).Take(&quiz).Error; err != nil {
 		return Deck{}, fmt.Errorf("load quiz %s: %w", quizID, err)
 	}
-	cards, err := loadCards(db, teamID, quiz.QuestionIDs, language)
+	cards, err := content.LoadCards(db, teamID, quiz.QuestionIDs, language)
 	if err != nil {
 		return Deck{}, err
 	}
-	return cards.buildDeck(quiz, language), nil
+	return buildDeck(cards, quiz, language), nil
 }
 
 func (h *Home) loadProgress(db *gorm.DB, member model.Membership) error {
@@ -112,13 +113,13 @@ func (h *Home) loadDecks(db *gorm.DB, member model.Membership, language model.La
 	for _, quiz := range quizzes {
 		questionIDs = append(questionIDs, quiz.QuestionIDs...)
 	}
-	cards, err := loadCards(db, member.TeamID, questionIDs, language)
+	cards, err := content.LoadCards(db, member.TeamID, questionIDs, language)
 	if err != nil {
 		return err
 	}
 	for _, quiz := range quizzes {
-		h.DueDecks = append(h.DueDecks, cards.buildDeck(quiz, language))
+		h.DueDecks = append(h.DueDecks, buildDeck(cards, quiz, language))
 	}
-	h.ReviewCards, h.ReviewLearningCount = cards.selectCards(reviewIDs), learningCount
+	h.ReviewCards, h.ReviewLearningCount = selectCards(cards, reviewIDs), learningCount
 	return nil
 }

@@ -2,6 +2,7 @@ package knowledge
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 	"slices"
 
@@ -46,7 +47,7 @@ func (s *Service) GetMemberMap(ctx context.Context, reader Reader, memberID uuid
 	if err != nil {
 		return Map{}, err
 	}
-	return loadMap(db, reader, []Member{member})
+	return loadMap(db, reader, []Member{member}, 1)
 }
 
 // GetTeamMap returns the map of the active staff, sorted by name.
@@ -56,25 +57,22 @@ func (s *Service) GetTeamMap(ctx context.Context, reader Reader) (Map, error) {
 	if err != nil {
 		return Map{}, err
 	}
-	return loadMap(db, reader, staff)
+	return loadMap(db, reader, staff, staffPartitionCount)
 }
 
 const topicsQuery = `
-SELECT t.*, q.question_count
+SELECT t.*, (SELECT count(*) FROM questions WHERE topic_id = t.id AND status = 'approved') AS question_count
 FROM topics t
-LEFT JOIN (
-    SELECT topic_id, count(*) AS question_count FROM questions WHERE team_id = @team AND status = 'approved' GROUP BY topic_id
-) q ON q.topic_id = t.id
-WHERE t.team_id = @team`
+WHERE t.team_id = ?`
 
 const cellsQuery = `
-SELECT s.membership_id, q.topic_id, count(*), count(*) FILTER (WHERE s.streak >= ?)
+SELECT s.membership_id, q.topic_id, count(*) AS asked_count, count(*) FILTER (WHERE s.streak >= @known_streak) AS known_count
 FROM question_states s
 JOIN questions q ON q.id = s.question_id
-WHERE s.membership_id = ANY(?) AND q.team_id = ? AND q.status = 'approved'
+WHERE s.membership_id = ANY(@members) AND q.team_id = @team AND q.status = 'approved'
 GROUP BY s.membership_id, q.topic_id`
 
-func loadMap(db *gorm.DB, reader Reader, members []Member) (Map, error) {
+func loadMap(db *gorm.DB, reader Reader, members []Member, partitionCount int) (Map, error) {
 	var team model.Team
 	if err := db.Select("accuracy_goal").Take(&team, "id = ?", reader.TeamID).Error; err != nil {
 		return Map{}, fmt.Errorf("load goal of team %s: %w", reader.TeamID, err)
@@ -83,10 +81,10 @@ func loadMap(db *gorm.DB, reader Reader, members []Member) (Map, error) {
 		model.Topic
 		QuestionCount int
 	}
-	if err := db.Raw(topicsQuery, map[string]any{"team": reader.TeamID}).Scan(&topics).Error; err != nil {
+	if err := db.Raw(topicsQuery, reader.TeamID).Scan(&topics).Error; err != nil {
 		return Map{}, fmt.Errorf("load topics of team %s: %w", reader.TeamID, err)
 	}
-	cells, err := loadCells(db, reader.TeamID, members)
+	cells, err := loadCells(db, reader.TeamID, partitionMembers(members, partitionCount))
 	if err != nil {
 		return Map{}, err
 	}
@@ -95,7 +93,7 @@ func loadMap(db *gorm.DB, reader Reader, members []Member) (Map, error) {
 	for _, topic := range topics {
 		column := Topic{ID: topic.ID, Name: topic.LocalizeName(reader.Language), Cells: make([]Progress, len(members))}
 		for index, member := range members {
-			column.Cells[index] = cells[cellKey{MemberID: member.ID, TopicID: topic.ID}]
+			column.Cells[index] = cells[cellKey{MembershipID: member.ID, TopicID: topic.ID}]
 			column.Cells[index].QuestionCount = topic.QuestionCount
 		}
 		result.Topics = append(result.Topics, column)
@@ -106,25 +104,23 @@ func loadMap(db *gorm.DB, reader Reader, members []Member) (Map, error) {
 }
 
 type cellKey struct {
-	MemberID uuid.UUID
-	TopicID  uuid.UUID
+	MembershipID uuid.UUID
+	TopicID      uuid.UUID
 }
 
 // loadCells returns AskedCount and KnownCount for each member and topic that has an answer.
-func loadCells(db *gorm.DB, teamID uuid.UUID, members []Member) (map[cellKey]Progress, error) {
-	rows, err := db.Raw(cellsQuery, model.KnownStreak, collectIDs(members), teamID).Rows()
+func loadCells(db *gorm.DB, teamID uuid.UUID, partitions []model.IDList) (map[cellKey]Progress, error) {
+	type cell struct {
+		Key cellKey `gorm:"embedded"`
+		Progress
+	}
+	rows, err := runAggregate[cell](db, cellsQuery, partitions, sql.Named("team", teamID), sql.Named("known_streak", model.KnownStreak))
 	if err != nil {
 		return nil, fmt.Errorf("load progress of team %s: %w", teamID, err)
 	}
-	defer func() { _ = rows.Close() }()
-	cells := map[cellKey]Progress{}
-	for rows.Next() {
-		var key cellKey
-		var progress Progress
-		if err := rows.Scan(&key.MemberID, &key.TopicID, &progress.AskedCount, &progress.KnownCount); err != nil {
-			return nil, fmt.Errorf("scan progress of team %s: %w", teamID, err)
-		}
-		cells[key] = progress
+	cells := make(map[cellKey]Progress, len(rows))
+	for _, row := range rows {
+		cells[row.Key] = row.Progress
 	}
-	return cells, rows.Err()
+	return cells, nil
 }

@@ -1,8 +1,12 @@
 package knowledge
 
 import (
+	"bytes"
+	"cmp"
 	"context"
+	"database/sql"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -23,26 +27,28 @@ type Mistake struct {
 	AnswerCount int
 }
 
-const (
-	errorRate        = "wrong_count::float8 / answer_count"
-	orderByErrorRate = errorRate + " DESC, wrong_count DESC"
-	orderByCount     = "wrong_count DESC, " + errorRate + " DESC"
-)
+// answerTotal counts the answers to one question.
+type answerTotal struct {
+	QuestionID  uuid.UUID
+	WrongCount  int
+	AnswerCount int
+}
 
 const allTimeTotalsQuery = `
 SELECT question_id, sum(wrong_count) AS wrong_count, sum(answer_count) AS answer_count
 FROM question_states
-WHERE membership_id = ANY(?)
+WHERE membership_id = ANY(@members)
 GROUP BY question_id`
 
+// ANY(ARRAY(...)) reads each table through its index, which a join cannot do without a nested loop.
 const recentTotalsQuery = `
-SELECT r.question_id, count(*) FILTER (WHERE NOT r.correct) AS wrong_count, count(*) AS answer_count
-FROM cycles c
-JOIN attempts a ON a.cycle_id = c.id AND a.kind = 'counted'
-JOIN memberships m ON m.id = a.membership_id AND m.role = 'staff' AND m.status = 'active'
-JOIN answer_records r ON r.attempt_id = a.id
-WHERE c.team_id = ? AND c.ends_at > ?
-GROUP BY r.question_id`
+SELECT question_id, count(*) FILTER (WHERE NOT correct) AS wrong_count, count(*) AS answer_count
+FROM answer_records
+WHERE attempt_id = ANY(ARRAY(
+    SELECT id FROM attempts
+    WHERE kind = 'counted' AND membership_id = ANY(@members)
+      AND cycle_id = ANY(ARRAY(SELECT id FROM cycles WHERE team_id = @team AND ends_at > @since))))
+GROUP BY question_id`
 
 // ListMemberMistakes returns the mistakes of memberID, or of reader when it is uuid.Nil, highest error rate first.
 func (s *Service) ListMemberMistakes(ctx context.Context, reader Reader, memberID uuid.UUID, pageRange content.PageRange) (content.Page[Mistake], error) {
@@ -51,54 +57,93 @@ func (s *Service) ListMemberMistakes(ctx context.Context, reader Reader, memberI
 	if err != nil {
 		return content.Page[Mistake]{}, err
 	}
-	return loadMistakes(db, reader, db.Raw(allTimeTotalsQuery, model.IDList{member.ID}), orderByErrorRate, pageRange)
+	totals, err := loadTotals(db, reader.TeamID, allTimeTotalsQuery, []model.IDList{{member.ID}})
+	if err != nil {
+		return content.Page[Mistake]{}, err
+	}
+	return loadMistakes(db, reader, totals, compareByErrorRate, pageRange)
 }
 
 // ListTeamMistakes returns the mistakes of the active staff together, highest error rate first.
 func (s *Service) ListTeamMistakes(ctx context.Context, reader Reader, pageRange content.PageRange) (content.Page[Mistake], error) {
 	db := s.DB.WithContext(ctx)
-	staff, err := listStaff(db, reader.TeamID)
+	totals, err := loadStaffTotals(db, reader.TeamID, allTimeTotalsQuery)
 	if err != nil {
 		return content.Page[Mistake]{}, err
 	}
-	return loadMistakes(db, reader, db.Raw(allTimeTotalsQuery, collectIDs(staff)), orderByErrorRate, pageRange)
+	return loadMistakes(db, reader, totals, compareByErrorRate, pageRange)
 }
 
 // ListMostMissed returns the limit questions with the most wrong answers
 // in the active staff's counted attempts, in the cycles that end after since.
 func (s *Service) ListMostMissed(ctx context.Context, reader Reader, since time.Time, limit int) ([]Mistake, error) {
 	db := s.DB.WithContext(ctx)
-	page, err := loadMistakes(db, reader, db.Raw(recentTotalsQuery, reader.TeamID, since), orderByCount, content.PageRange{Limit: limit})
+	totals, err := loadStaffTotals(db, reader.TeamID, recentTotalsQuery, sql.Named("team", reader.TeamID), sql.Named("since", since))
+	if err != nil {
+		return nil, err
+	}
+	page, err := loadMistakes(db, reader, totals, compareByWrongCount, content.PageRange{Limit: limit})
 	return page.Items, err
 }
 
-// loadMistakes joins totals, a subquery of question_id, wrong_count and answer_count, to the questions.
-func loadMistakes(db *gorm.DB, reader Reader, totals *gorm.DB, order string, pageRange content.PageRange) (content.Page[Mistake], error) {
-	var rows []struct {
-		model.Question
-		Topic       model.Topic `gorm:"embedded;embeddedPrefix:t_"`
-		WrongCount  int
-		AnswerCount int
-		TotalCount  int
-	}
-	err := db.Table("(?) AS totals", totals).
-		Select("q.*, wrong_count, answer_count, count(*) OVER () AS total_count, "+
-			"t.name AS t_name, t.language AS t_language, t.translated_name AS t_translated_name").
-		Joins("JOIN questions q ON q.id = totals.question_id").
-		Joins("JOIN topics t ON t.id = q.topic_id").
-		Where("q.team_id = ? AND q.status = 'approved' AND wrong_count > 0", reader.TeamID).
-		Order(order).Order("q.id").Limit(pageRange.Limit).Offset(pageRange.Offset).Scan(&rows).Error
+// compareByErrorRate is negative when a has the higher exact error rate, then the higher wrong count.
+func compareByErrorRate(a, b answerTotal) int {
+	return cmp.Or(
+		cmp.Compare(b.WrongCount*a.AnswerCount, a.WrongCount*b.AnswerCount),
+		cmp.Compare(b.WrongCount, a.WrongCount),
+		bytes.Compare(a.QuestionID[:], b.QuestionID[:]),
+	)
+}
+
+func compareByWrongCount(a, b answerTotal) int {
+	return cmp.Or(cmp.Compare(b.WrongCount, a.WrongCount), compareByErrorRate(a, b))
+}
+
+func loadStaffTotals(db *gorm.DB, teamID uuid.UUID, query string, namedArguments ...any) (map[uuid.UUID]answerTotal, error) {
+	staff, err := listStaff(db, teamID)
 	if err != nil {
-		return content.Page[Mistake]{}, fmt.Errorf("load mistakes of team %s: %w", reader.TeamID, err)
+		return nil, err
 	}
-	page := content.Page[Mistake]{Items: make([]Mistake, len(rows))}
-	for index, row := range rows {
-		statement, explanation := row.LocalizeText(reader.Language)
-		page.TotalCount = row.TotalCount
+	return loadTotals(db, teamID, query, partitionMembers(staff, staffPartitionCount), namedArguments...)
+}
+
+// loadTotals returns the rows of query by question id, summed over partitions.
+func loadTotals(db *gorm.DB, teamID uuid.UUID, query string, partitions []model.IDList, namedArguments ...any) (map[uuid.UUID]answerTotal, error) {
+	rows, err := runAggregate[answerTotal](db, query, partitions, namedArguments...)
+	if err != nil {
+		return nil, fmt.Errorf("load answer totals of team %s: %w", teamID, err)
+	}
+	totals := map[uuid.UUID]answerTotal{}
+	for _, row := range rows {
+		row.WrongCount += totals[row.QuestionID].WrongCount
+		row.AnswerCount += totals[row.QuestionID].AnswerCount
+		totals[row.QuestionID] = row
+	}
+	return totals, nil
+}
+
+// loadMistakes returns a page of the approved questions that totals counts a wrong answer for, sorted by compare.
+func loadMistakes(
+	db *gorm.DB, reader Reader, totals map[uuid.UUID]answerTotal, compare func(a, b answerTotal) int, pageRange content.PageRange,
+) (content.Page[Mistake], error) {
+	var questionIDs model.IDList
+	err := db.Raw("SELECT array_agg(id) FROM questions WHERE team_id = ? AND status = 'approved'", reader.TeamID).Row().Scan(&questionIDs)
+	if err != nil {
+		return content.Page[Mistake]{}, fmt.Errorf("list approved questions of team %s: %w", reader.TeamID, err)
+	}
+	questionIDs = slices.DeleteFunc(questionIDs, func(id uuid.UUID) bool { return totals[id].WrongCount == 0 })
+	slices.SortFunc(questionIDs, func(a, b uuid.UUID) int { return compare(totals[a], totals[b]) })
+
+	pageIDs := questionIDs[min(pageRange.Offset, len(questionIDs)):]
+	pageIDs = pageIDs[:min(pageRange.Limit, len(pageIDs))]
+	cards, err := content.LoadCards(db, reader.TeamID, pageIDs, reader.Language)
+	page := content.Page[Mistake]{Items: make([]Mistake, len(pageIDs)), TotalCount: len(questionIDs)}
+	for index, id := range pageIDs {
+		card := cards[id]
 		page.Items[index] = Mistake{
-			QuestionID: row.ID, Statement: statement, Answer: row.Answer, Explanation: explanation,
-			TopicName: row.Topic.LocalizeName(reader.Language), WrongCount: row.WrongCount, AnswerCount: row.AnswerCount,
+			QuestionID: id, Statement: card.Statement, Answer: card.Answer, Explanation: card.Explanation,
+			TopicName: card.TopicName, WrongCount: totals[id].WrongCount, AnswerCount: totals[id].AnswerCount,
 		}
 	}
-	return page, nil
+	return page, err
 }

@@ -64,11 +64,3 @@ func selectMembers(db *gorm.DB, teamID uuid.UUID) *gorm.DB {
 		Joins("JOIN users ON users.id = memberships.user_id").
 		Where("team_id = ? AND status = ?", teamID, model.MembershipActive)
 }
-
-func collectIDs(members []Member) model.IDList {
-	ids := make(model.IDList, len(members))
-	for index, member := range members {
-		ids[index] = member.ID
-	}
-	return ids
-}
