@@ -1,6 +1,9 @@
 -- Creates teams of the size given in the temporary table shape, with their history.
 -- Every quiz has 10 questions, and every staff member took every due quiz of every closed cycle.
 
+-- Skipping the foreign key checks, which only a superuser may do, shortens a large script severalfold.
+SELECT set_config('session_replication_role', 'replica', true) WHERE current_setting('is_superuser')::boolean;
+
 CREATE TEMPORARY TABLE new_teams ON COMMIT DROP AS
 SELECT gen_random_uuid() AS id FROM shape, generate_series(1, team_count);
 
@@ -92,11 +95,13 @@ FROM new_attempts JOIN new_quizzes ON new_quizzes.id = quiz_id, unnest(question_
 INSERT INTO answer_records (attempt_id, question_id, answered_at, revision, given, correct)
 SELECT attempt_id, question_id, answered_at, 1, answer = correct, correct FROM new_answers ORDER BY attempt_id;
 
+-- As in production, a member's rows are spread over the table in the order of their first answers.
 INSERT INTO question_states (membership_id, question_id, last_answered_at, streak, wrong_count, answer_count)
 SELECT membership_id, question_id, max(answered_at),
        coalesce(array_position(array_agg(correct ORDER BY answered_at DESC), false) - 1, count(*)),
        count(*) FILTER (WHERE NOT correct), count(*)
-FROM new_answers GROUP BY membership_id, question_id;
+FROM new_answers GROUP BY membership_id, question_id
+ORDER BY min(answered_at), (array_agg(attempt_id ORDER BY answered_at))[1];
 
 INSERT INTO standings (cycle_id, membership_id, quiz_count, correct_count, answer_count, duration_ms, last_finished_at, final_rank, final_status)
 SELECT cycle_id, membership_id, count(*), sum(10 - wrong_count), 10 * count(*), sum(duration_ms), max(finished_at),
