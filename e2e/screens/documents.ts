@@ -63,7 +63,10 @@ export const screens: ScreenDefinition[] = [
       async interact(page) {
         await page.getByText('Turn your manuals into quizzes').waitFor();
         // The request is never answered, which keeps the progress on screen.
-        await page.route('**/teams/*/documents', () => {});
+        await page.route(
+          '**/teams/*/documents',
+          route => route.request().method() === 'POST' || route.continue(),
+        );
         await chooseFile(
           page,
           'Upload a document',

@@ -18,7 +18,7 @@ const (
 	minExcerptLength = 10
 	// maxAnswerRatio is how many drafts may share an answer for each draft with the other one.
 	maxAnswerRatio  = 3
-	maxContextWords = 25
+	maxContextWords = 16
 )
 
 // verifiedDraft is a draft that fits the limits and quotes its document.

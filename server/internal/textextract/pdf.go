@@ -18,8 +18,8 @@ import (
 )
 
 const (
-	// MaxConcurrentPDFs is the number of PDF files that one process reads at a time.
-	MaxConcurrentPDFs = 2
+	// maxConcurrentPDFs is the number of PDF files that one process reads at a time.
+	maxConcurrentPDFs = 2
 
 	maxPageCount = 2000
 	// A WebAssembly memory page is 64 KiB, so each instance may use 512 MiB.
@@ -31,7 +31,7 @@ const (
 var getPDFiumPool = sync.OnceValues(func() (pdfium.Pool, error) {
 	return webassembly.Init(webassembly.Config{
 		Context:  experimental.WithCompilationWorkers(context.Background(), runtime.GOMAXPROCS(0)),
-		MaxTotal: MaxConcurrentPDFs,
+		MaxTotal: maxConcurrentPDFs,
 		// The default configuration mounts the host's root directory.
 		FSConfig: wazero.NewFSConfig(),
 		RuntimeConfig: wazero.NewRuntimeConfig().

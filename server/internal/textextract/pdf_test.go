@@ -1,8 +1,10 @@
 package textextract_test
 
 import (
+	"context"
 	"fmt"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -118,7 +120,22 @@ func TestPDFWithTooManyPagesIsRefused(t *testing.T) {
 	assertFailure(t, samplefile.BuildPDF(make([]samplefile.Page, 2001)...), textextract.ReasonTooLarge)
 }
 
-func BenchmarkExtract300PagePDF(b *testing.B) {
+func TestInterruptedExtractionReleasesItsInstance(t *testing.T) {
+	shortPDF, longPDF := samplefile.BuildPDF(samplefile.Page{{X: 50, Y: 50, Content: "Closing"}}), build300PagePDF()
+	extractBlocks(t, shortPDF)
+
+	// The pool has two instances, so a leak would block the last extraction.
+	for range 3 {
+		ctx, cancel := context.WithTimeout(t.Context(), 100*time.Millisecond)
+		_, err := textextract.Extract(ctx, longPDF)
+		cancel()
+		require.ErrorIs(t, err, context.DeadlineExceeded)
+	}
+
+	assert.Equal(t, []string{"Closing"}, extractTexts(t, shortPDF))
+}
+
+func build300PagePDF() []byte {
 	pages := make([]samplefile.Page, 300)
 	for pageIndex := range pages {
 		for lineIndex := range 50 {
@@ -126,7 +143,11 @@ func BenchmarkExtract300PagePDF(b *testing.B) {
 			pages[pageIndex] = append(pages[pageIndex], samplefile.Text{X: 50, Y: 50 + 14*lineIndex, Content: text})
 		}
 	}
-	content := samplefile.BuildPDF(pages...)
+	return samplefile.BuildPDF(pages...)
+}
+
+func BenchmarkExtract300PagePDF(b *testing.B) {
+	content := build300PagePDF()
 	for b.Loop() {
 		_, err := textextract.Extract(b.Context(), content)
 		require.NoError(b, err)

@@ -1,4 +1,9 @@
 export {useDocuments} from './hooks/useDocuments';
 export {useDrafts} from './hooks/useDrafts';
-export {getDocumentState, type Document, type Draft} from './model/document';
+export {
+  getDocumentState,
+  needsAnotherFile,
+  type Document,
+  type Draft,
+} from './model/document';
 export {DocumentRow} from './ui/DocumentRow';

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {
   DocumentRow,
   getDocumentState,
+  needsAnotherFile,
   type Document,
 } from '../../../entities/document';
 import {useAppNavigation} from '../../../shared/navigation';
@@ -82,12 +83,14 @@ export function DocumentDetails({document, canGenerate}: Props) {
         <GenerationCard document={document} canGenerate={canGenerate} />
       )}
       {document.status === 'ready' && <DocumentUsage document={document} />}
-      <Button
-        icon="file-replace-outline"
-        label={t('replace.action')}
-        variant="secondary"
-        onPress={confirmReplacement}
-      />
+      {!needsAnotherFile(document) && (
+        <Button
+          icon="file-replace-outline"
+          label={t('replace.action')}
+          variant="secondary"
+          onPress={confirmReplacement}
+        />
+      )}
       <Button
         label={t('delete.action')}
         variant="dangerText"

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {Document} from '../../../entities/document';
+import {needsAnotherFile, type Document} from '../../../entities/document';
 import {translateError} from '../../../shared/i18n';
 import {Button} from '../../../shared/ui';
 import {useDocumentAction} from '../hooks/useDocumentActions';
@@ -15,8 +15,7 @@ export function FailureCard({document, onReplace}: Props) {
   const retry = useDocumentAction(document.id, 'retry');
   const keep = useDocumentAction(document.id, 'keep');
   const reason = document.failureReason ?? 'processing_failed';
-  const isFileAtFault =
-    reason !== 'generation_failed' && reason !== 'processing_failed';
+  const isFileAtFault = needsAnotherFile(document);
   return (
     <StepCard
       title={t(`failure.${reason}`)}
