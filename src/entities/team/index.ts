@@ -4,6 +4,6 @@ export {useOpenTeam} from './hooks/useOpenTeam';
 export {useTeams} from './hooks/useTeams';
 export {restaurantTypeIcons} from './model/restaurantTypes';
 export type {Team} from './model/types';
-export {RestaurantTypeField} from './ui/RestaurantTypeField';
+export {TeamDetailsFields} from './ui/TeamDetailsFields';
 export {TeamHeader} from './ui/TeamHeader';
 export {TeamProvider} from './ui/TeamProvider';

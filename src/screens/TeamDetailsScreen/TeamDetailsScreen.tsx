@@ -1,5 +1,13 @@
-import {Screen, StackHeader} from '../../shared/ui';
+import {useTranslation} from 'react-i18next';
+import {TeamDetailsForm} from '../../features/manage-team';
+import {OfflineBanner, Screen, StackHeader} from '../../shared/ui';
 
 export function TeamDetailsScreen() {
-  return <Screen header={<StackHeader />} />;
+  const {t} = useTranslation('settings');
+  return (
+    <Screen header={<StackHeader title={t('details.title')} />}>
+      <OfflineBanner />
+      <TeamDetailsForm />
+    </Screen>
+  );
 }

@@ -1,18 +1,13 @@
-import {useController, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
-  RestaurantTypeField,
+  TeamDetailsFields,
   useOpenTeam,
   type Team,
 } from '../../../entities/team';
-import {createSubmitHandler, limits, useApi} from '../../../shared/api';
+import {createSubmitHandler, useApi} from '../../../shared/api';
 import {useServices} from '../../../shared/services';
-import {
-  Column,
-  FormTextField,
-  SubmitButton,
-  useDiscardGuard,
-} from '../../../shared/ui';
+import {Column, SubmitButton, useDiscardGuard} from '../../../shared/ui';
 
 export function CreateTeamForm() {
   const {t} = useTranslation('teams');
@@ -23,7 +18,6 @@ export function CreateTeamForm() {
     defaultValues: {name: '', restaurantType: 'casual'},
   });
   const {control} = form;
-  const {field: typeField} = useController({control, name: 'restaurantType'});
   const {allowLeave} = useDiscardGuard(form.formState.isDirty);
   const submit = createSubmitHandler(form, async values => {
     const body = {...values, timezone: locale.getTimezone()};
@@ -34,20 +28,7 @@ export function CreateTeamForm() {
 
   return (
     <Column gap="lg">
-      <FormTextField
-        required
-        control={control}
-        name="name"
-        label={t('create.name')}
-        icon="storefront-outline"
-        limits={limits.CreateTeamRequest.name}
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
-      <RestaurantTypeField
-        value={typeField.value}
-        onChange={typeField.onChange}
-      />
+      <TeamDetailsFields control={control} />
       <SubmitButton
         control={control}
         label={t('create.submit')}

@@ -1,6 +1,6 @@
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {useCurrentUser, useSession} from '../../../entities/session';
+import {useCurrentUser} from '../../../entities/session';
+import {useSignOut} from '../../../features/end-session';
 import {useAppNavigation} from '../../../shared/navigation';
 import {
   Avatar,
@@ -16,7 +16,7 @@ export function AccountActions() {
   const {t} = useTranslation('teams');
   const navigation = useAppNavigation();
   const user = useCurrentUser();
-  const signOut = useMutation({mutationFn: useSession().signOut});
+  const {signOut, isSigningOut} = useSignOut();
   return (
     <Column gap="xs" style={styles.container}>
       <ListGroup>
@@ -32,8 +32,8 @@ export function AccountActions() {
         variant="text"
         icon="logout"
         label={t('choice.signOut')}
-        busy={signOut.isPending}
-        onPress={signOut.mutate}
+        busy={isSigningOut}
+        onPress={signOut}
       />
     </Column>
   );

@@ -13,6 +13,8 @@ const fixedColors = {
   successBar: '#10B981',
   warningBar: '#F59E0B',
   errorBar: '#EF4444',
+  qrForeground: '#111827',
+  qrBackground: '#FFFFFF',
   gold: '#FCD34D',
   backdrop: 'rgba(0, 0, 0, 0.55)',
   transparent: 'transparent',

@@ -1,0 +1,2 @@
+export {useInviteActions} from './hooks/useInviteActions';
+export {InviteCard} from './ui/InviteCard';

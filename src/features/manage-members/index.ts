@@ -1,0 +1,2 @@
+export {useMembers} from './hooks/useMembers';
+export {MemberList} from './ui/MemberList';

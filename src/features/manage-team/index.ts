@@ -1,0 +1,3 @@
+export {DeleteTeamRow} from './ui/DeleteTeamRow';
+export {LeaveTeamRow} from './ui/LeaveTeamRow';
+export {TeamDetailsForm} from './ui/TeamDetailsForm';
