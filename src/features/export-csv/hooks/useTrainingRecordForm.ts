@@ -1,0 +1,43 @@
+import {useForm} from 'react-hook-form';
+import {useActiveTeam} from '../../../entities/team';
+import {createSubmitHandler, useApi} from '../../../shared/api';
+import {getPresetRange, parseDay, type DateRange, type Preset} from '../lib/dateRange';
+import {useShareCsv} from './useShareCsv';
+
+/** `from` and `to` are the typed dates of the custom period. */
+export interface RecordValues extends DateRange {
+  /** Empty for the whole team. */
+  memberId: string;
+  period: Preset | 'custom';
+}
+
+export function useTrainingRecordForm(initialMemberId = '') {
+  const api = useApi();
+  const {id: teamId, timezone} = useActiveTeam();
+  const shareCsv = useShareCsv();
+  const form = useForm<RecordValues>({
+    defaultValues: {
+      memberId: initialMemberId,
+      // One person's record is saved before their removal, so it must be complete.
+      period: initialMemberId ? 'allTime' : 'last30Days',
+      ...getPresetRange('last30Days', timezone),
+    },
+  });
+
+  function getRange({period, from, to}: RecordValues): DateRange {
+    return period === 'custom'
+      ? {from: parseDay(from) ?? from, to: parseDay(to) ?? to}
+      : getPresetRange(period, timezone);
+  }
+
+  const submit = createSubmitHandler(form, async values => {
+    const range = getRange(values);
+    const content = await api.downloadBytes('/teams/{teamId}/training-record', {
+      path: {teamId},
+      query: {...range, memberId: values.memberId || undefined},
+    });
+    await shareCsv(`training-record-${range.to}`, content);
+  });
+
+  return {control: form.control, submit};
+}
