@@ -1,5 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {AddPacksButton, PackPreview, useStarterPacks} from '../../features/add-starter-packs';
+import {
+  AddPacksButton,
+  PackPreview,
+  useStarterPacks,
+} from '../../features/add-starter-packs';
 import type {StackScreenProps} from '../../shared/navigation';
 import {ErrorState, QueryView, Screen, StackHeader} from '../../shared/ui';
 
@@ -10,10 +14,21 @@ export function StarterPackScreen({route}: StackScreenProps<'StarterPack'>) {
   return (
     <Screen
       header={<StackHeader title={pack?.title ?? t('packs.title')} />}
-      footer={pack && !pack.added && <AddPacksButton label={t('packs.addThis')} packIds={[pack.id]} />}
+      footer={
+        pack &&
+        !pack.added && (
+          <AddPacksButton label={t('packs.addThis')} packIds={[pack.id]} />
+        )
+      }
       onRefresh={query.refetch}>
       <QueryView query={query}>
-        {({edition}) => pack ? <PackPreview pack={pack} edition={edition} /> : <ErrorState error="not_found" onRetry={query.refetch} />}
+        {({edition}) =>
+          pack ? (
+            <PackPreview pack={pack} edition={edition} />
+          ) : (
+            <ErrorState error="not_found" onRetry={query.refetch} />
+          )
+        }
       </QueryView>
     </Screen>
   );

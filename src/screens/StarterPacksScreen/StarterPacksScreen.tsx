@@ -1,5 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {AddPacksButton, PackChecklist, usePackSelection, useStarterPacks} from '../../features/add-starter-packs';
+import {
+  AddPacksButton,
+  PackChecklist,
+  usePackSelection,
+  useStarterPacks,
+} from '../../features/add-starter-packs';
 import {QueryView, Screen, StackHeader} from '../../shared/ui';
 
 export function StarterPacksScreen() {
@@ -12,11 +17,16 @@ export function StarterPacksScreen() {
       header={<StackHeader title={t('packs.title')} />}
       footer={
         query.data?.items.some(pack => !pack.added) && (
-          <AddPacksButton label={t('packs.add', {count: selectedIds.length})} packIds={selectedIds} />
+          <AddPacksButton
+            label={t('packs.add', {count: selectedIds.length})}
+            packIds={selectedIds}
+          />
         )
       }
       onRefresh={query.refetch}>
-      <QueryView query={query}>{list => <PackChecklist {...list} selection={selection} />}</QueryView>
+      <QueryView query={query}>
+        {list => <PackChecklist {...list} selection={selection} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -19,12 +19,22 @@ export class ApiError extends Error {
   }
 }
 
+/** A failed download has its JSON body as bytes. Codes and field names are ASCII. */
+function parseErrorBody(bytes: ArrayBuffer): Schemas['ErrorBody'] | undefined {
+  try {
+    return JSON.parse(String.fromCharCode(...new Uint8Array(bytes)));
+  } catch {
+    // A proxy's error page is not JSON.
+    return undefined;
+  }
+}
+
 /** Converts an axios failure to an `ApiError` and passes other errors through. */
 export function toApiError(error: unknown): unknown {
   if (isCancel(error)) {
     return new ApiError('canceled');
   }
-  if (!isAxiosError<Schemas['ErrorBody'] | undefined>(error)) {
+  if (!isAxiosError<Schemas['ErrorBody'] | ArrayBuffer | undefined>(error)) {
     return error;
   }
   if (!error.response) {
@@ -33,7 +43,8 @@ export function toApiError(error: unknown): unknown {
     );
   }
   const {status, data} = error.response;
-  return new ApiError(data?.code ?? 'unknown', status, data?.fields);
+  const body = data instanceof ArrayBuffer ? parseErrorBody(data) : data;
+  return new ApiError(body?.code ?? 'unknown', status, body?.fields);
 }
 
 export function hasStatus(error: unknown, ...statuses: number[]): boolean {

@@ -10,7 +10,14 @@ export function useStarterPacks() {
   const {id: teamId, restaurantType} = useActiveTeam();
   const {language} = useTranslation().i18n;
   return useQuery({
-    queryKey: buildTeamKey(teamId, 'content', 'starterPacks', restaurantType, language),
-    queryFn: ({signal}) => api.get('/teams/{teamId}/starter-packs', {path: {teamId}, signal}),
+    queryKey: buildTeamKey(
+      teamId,
+      'content',
+      'starterPacks',
+      restaurantType,
+      language,
+    ),
+    queryFn: ({signal}) =>
+      api.get('/teams/{teamId}/starter-packs', {path: {teamId}, signal}),
   });
 }

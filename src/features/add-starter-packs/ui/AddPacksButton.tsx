@@ -15,8 +15,9 @@ export function AddPacksButton({label, packIds}: Props) {
   const navigation = useAppNavigation();
   const {memberCount} = useActiveTeam();
   const {showMessage, showError} = useSnackbar();
-  const mutation = useContentMutation((body: {packIds: string[]}, api, teamId) =>
-    api.post('/teams/{teamId}/starter-packs', {path: {teamId}, body}),
+  const mutation = useContentMutation(
+    (body: {packIds: string[]}, api, teamId) =>
+      api.post('/teams/{teamId}/starter-packs', {path: {teamId}, body}),
   );
 
   function showNextStep({quizCount}: {quizCount: number}) {
@@ -32,7 +33,12 @@ export function AddPacksButton({label, packIds}: Props) {
       label={label}
       disabled={packIds.length === 0}
       busy={mutation.isPending}
-      onPress={() => mutation.mutate({packIds}, {onSuccess: showNextStep, onError: error => showError(error)})}
+      onPress={() =>
+        mutation.mutate(
+          {packIds},
+          {onSuccess: showNextStep, onError: error => showError(error)},
+        )
+      }
     />
   );
 }

@@ -44,11 +44,21 @@ export function PackChecklist({items, edition, selection}: Props) {
       {items.every(pack => pack.added) ? (
         <Banner tone="success" message={t('packs.allAdded')} />
       ) : (
-        <Text variant="small" color="textSecondary">{t('packs.intro')}</Text>
+        <Text variant="small" color="textSecondary">
+          {t('packs.intro')}
+        </Text>
       )}
       <EditionNotice edition={edition} />
-      <PackSection title={t('packs.suggested')} packs={items.filter(pack => pack.suggested)} selection={selection} />
-      <PackSection title={t('packs.others')} packs={items.filter(pack => !pack.suggested)} selection={selection} />
+      <PackSection
+        title={t('packs.suggested')}
+        packs={items.filter(pack => pack.suggested)}
+        selection={selection}
+      />
+      <PackSection
+        title={t('packs.others')}
+        packs={items.filter(pack => !pack.suggested)}
+        selection={selection}
+      />
     </>
   );
 }

@@ -1,6 +1,13 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AnswerChip, Banner, Card, Row, SectionTitle, Text} from '../../../shared/ui';
+import {
+  AnswerChip,
+  Banner,
+  Card,
+  Row,
+  SectionTitle,
+  Text,
+} from '../../../shared/ui';
 import type {StarterPack} from '../hooks/useStarterPacks';
 import {EditionNotice} from './EditionNotice';
 
@@ -13,8 +20,12 @@ export function PackPreview({pack, edition}: Props) {
   const {t} = useTranslation('transfer');
   return (
     <>
-      {pack.added && <Banner tone="success" message={t('packs.alreadyAdded')} />}
-      <Text variant="small" color="textSecondary">{pack.description}</Text>
+      {pack.added && (
+        <Banner tone="success" message={t('packs.alreadyAdded')} />
+      )}
+      <Text variant="small" color="textSecondary">
+        {pack.description}
+      </Text>
       <EditionNotice edition={edition} />
       {pack.quizzes.map(({title, questions}) => (
         <Fragment key={title}>
@@ -22,8 +33,12 @@ export function PackPreview({pack, edition}: Props) {
           {questions.map(({statement, answer, explanation}) => (
             <Card key={statement}>
               <Text variant="bodyStrong">{statement}</Text>
-              <Row><AnswerChip answer={answer} /></Row>
-              <Text variant="small" color="textSecondary">{explanation}</Text>
+              <Row>
+                <AnswerChip answer={answer} />
+              </Row>
+              <Text variant="small" color="textSecondary">
+                {explanation}
+              </Text>
             </Card>
           ))}
         </Fragment>

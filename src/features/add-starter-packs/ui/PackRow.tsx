@@ -27,15 +27,20 @@ export function PackRow({pack, isSelected, onChange}: Props) {
   };
   if (pack.added) {
     return (
-      <ListRow {...rowProps} leading={<Icon name="check-circle" color="success" />}>
-        <Text variant="captionStrong" color="success">{t('packs.added')}</Text>
+      <ListRow
+        {...rowProps}
+        leading={<Icon name="check-circle" color="success" />}>
+        <Text variant="captionStrong" color="success">
+          {t('packs.added')}
+        </Text>
       </ListRow>
     );
   }
   return (
     <Checkbox {...rowProps} checked={isSelected} onChange={onChange}>
       <Text variant="captionStrong" color="primary">
-        {t('quizCount', {count: pack.quizzes.length})} · {t('questionCount', {count: questions.length})}
+        {t('quizCount', {count: pack.quizzes.length})} ·{' '}
+        {t('questionCount', {count: questions.length})}
       </Text>
     </Checkbox>
   );

@@ -9,10 +9,15 @@ export function useQuizCopy() {
   const queryClient = useQueryClient();
   const {id: teamId} = useActiveTeam();
   const {showError} = useSnackbar();
-  const targetTeams = (useTeams().data ?? []).filter(({id, role}) => id !== teamId && role === 'admin');
+  const targetTeams = (useTeams().data ?? []).filter(
+    ({id, role}) => id !== teamId && role === 'admin',
+  );
   const [targetTeamId, setTargetTeamId] = useState<string>();
   const [quizIds, setQuizIds] = useState<string[]>([]);
-  const targetTeam = targetTeams.length === 1 ? targetTeams[0] : targetTeams.find(({id}) => id === targetTeamId);
+  const targetTeam =
+    targetTeams.length === 1
+      ? targetTeams[0]
+      : targetTeams.find(({id}) => id === targetTeamId);
 
   const mutation = useMutation({
     async mutationFn(team: Team) {
@@ -22,7 +27,14 @@ export function useQuizCopy() {
       });
       return {team, quizCount};
     },
-    onSuccess: ({team}) => invalidateTeamResources(queryClient, team.id, 'content', 'progress', 'knowledge'),
+    onSuccess: ({team}) =>
+      invalidateTeamResources(
+        queryClient,
+        team.id,
+        'content',
+        'progress',
+        'knowledge',
+      ),
     onError: error => showError(error),
   });
 

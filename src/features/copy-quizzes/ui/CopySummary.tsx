@@ -14,10 +14,21 @@ export function CopySummary({team, quizCount}: Props) {
   const openTeam = useOpenTeam();
   const teamName = team.name;
   return (
-    <EmptyState icon="check" tone="success" title={t('copy.done', {count: quizCount, teamName})} message={t('copy.doneMessage')}>
+    <EmptyState
+      icon="check"
+      tone="success"
+      title={t('copy.done', {count: quizCount, teamName})}
+      message={t('copy.doneMessage')}>
       <Column gap="sm">
-        <Button label={t('copy.openTeam', {teamName})} onPress={() => openTeam(team, 'Content')} />
-        <Button variant="secondary" label={t('common:actions.done')} onPress={() => navigation.goBack()} />
+        <Button
+          label={t('copy.openTeam', {teamName})}
+          onPress={() => openTeam(team, 'Content')}
+        />
+        <Button
+          variant="secondary"
+          label={t('common:actions.done')}
+          onPress={() => navigation.goBack()}
+        />
       </Column>
     </EmptyState>
   );

@@ -4,7 +4,14 @@ import {loadNextPage} from '../../../entities/content';
 import {useQuizzes, type Quiz} from '../../../entities/quiz';
 import {limits} from '../../../shared/api';
 import {useAppNavigation} from '../../../shared/navigation';
-import {Button, Checkbox, EmptyState, List, QueryView, SectionTitle} from '../../../shared/ui';
+import {
+  Button,
+  Checkbox,
+  EmptyState,
+  List,
+  QueryView,
+  SectionTitle,
+} from '../../../shared/ui';
 
 const MAX_QUIZ_COUNT = limits.CopyQuizzesRequest.quizIds.maxItems;
 
@@ -24,10 +31,18 @@ export function QuizChecklist({header, selectedIds, onChange}: Props) {
     return (
       <Checkbox
         title={title}
-        subtitle={`${t(`content:quizStatus.${status}`)} · ${t('questionCount', {count: questionIds.length})}`}
+        subtitle={`${t(`content:quizStatus.${status}`)} · ${t('questionCount', {
+          count: questionIds.length,
+        })}`}
         checked={isSelected}
         disabled={!isSelected && selectedIds.length === MAX_QUIZ_COUNT}
-        onChange={checked => onChange(checked ? [...selectedIds, id] : selectedIds.filter(other => other !== id))}
+        onChange={checked =>
+          onChange(
+            checked
+              ? [...selectedIds, id]
+              : selectedIds.filter(other => other !== id),
+          )
+        }
       />
     );
   }
@@ -38,7 +53,12 @@ export function QuizChecklist({header, selectedIds, onChange}: Props) {
     }
     const isAllSelected = selectedIds.length === quizzes.length;
     return (
-      <Button compact variant="text" label={t(isAllSelected ? 'copy.clear' : 'copy.selectAll')} onPress={() => onChange(isAllSelected ? [] : quizzes.map(({id}) => id))} />
+      <Button
+        compact
+        variant="text"
+        label={t(isAllSelected ? 'copy.clear' : 'copy.selectAll')}
+        onPress={() => onChange(isAllSelected ? [] : quizzes.map(({id}) => id))}
+      />
     );
   }
 
@@ -56,7 +76,10 @@ export function QuizChecklist({header, selectedIds, onChange}: Props) {
             items.length > 0 ? (
               <>
                 {header}
-                <SectionTitle title={t('copy.quizzes')} action={renderBulkAction(items)} />
+                <SectionTitle
+                  title={t('copy.quizzes')}
+                  action={renderBulkAction(items)}
+                />
               </>
             ) : undefined
           }
@@ -65,7 +88,10 @@ export function QuizChecklist({header, selectedIds, onChange}: Props) {
               icon="cards-outline"
               title={t('copy.noQuizTitle')}
               message={t('copy.noQuizMessage')}
-              action={{label: t('import.makeQuiz'), onPress: () => navigation.navigate('QuizEditor')}}
+              action={{
+                label: t('import.makeQuiz'),
+                onPress: () => navigation.navigate('QuizEditor'),
+              }}
             />
           }
         />

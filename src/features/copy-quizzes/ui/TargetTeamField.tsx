@@ -14,12 +14,22 @@ export function TargetTeamField({teams, value, onChange}: Props) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <SelectField label={t('copy.target')} value={value?.name} placeholder={t('copy.targetPlaceholder')} hint={t('copy.hint')} onPress={() => setIsOpen(true)} />
+      <SelectField
+        label={t('copy.target')}
+        value={value?.name}
+        placeholder={t('copy.targetPlaceholder')}
+        hint={t('copy.hint')}
+        onPress={() => setIsOpen(true)}
+      />
       <OptionSheet
         visible={isOpen}
         onDismiss={() => setIsOpen(false)}
         title={t('copy.target')}
-        options={teams.map(({id, name, restaurantType}) => ({value: id, label: name, icon: restaurantTypeIcons[restaurantType]}))}
+        options={teams.map(({id, name, restaurantType}) => ({
+          value: id,
+          label: name,
+          icon: restaurantTypeIcons[restaurantType],
+        }))}
         value={value?.id ?? null}
         onSelect={onChange}
       />

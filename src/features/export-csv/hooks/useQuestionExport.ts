@@ -16,7 +16,8 @@ export function useQuestionExport(kind: keyof typeof ROUTES) {
   const shareCsv = useShareCsv();
   const {showError} = useSnackbar();
   const {mutate, isPending} = useMutation({
-    mutationFn: async () => shareCsv(kind, await api.downloadBytes(ROUTES[kind], {path: {teamId}})),
+    mutationFn: async () =>
+      shareCsv(kind, await api.downloadBytes(ROUTES[kind], {path: {teamId}})),
     onError: error => showError(error),
   });
   return {shareFile: () => mutate(), isSharing: isPending};

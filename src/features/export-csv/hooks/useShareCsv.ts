@@ -4,5 +4,9 @@ import {useServices} from '../../../shared/services';
 export function useShareCsv() {
   const {sharing} = useServices();
   return (baseName: string, content: ArrayBuffer) =>
-    sharing.shareFile({name: `truebite-${baseName}.csv`, mimeType: 'text/csv', content});
+    sharing.shareFile({
+      name: `truebite-${baseName}.csv`,
+      mimeType: 'text/csv',
+      content,
+    });
 }

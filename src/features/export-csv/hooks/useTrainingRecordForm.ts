@@ -1,32 +1,41 @@
 import {useForm} from 'react-hook-form';
 import {useActiveTeam} from '../../../entities/team';
 import {createSubmitHandler, useApi} from '../../../shared/api';
-import {getPresetRange, parseDay, type DateRange, type Preset} from '../lib/dateRange';
+import {
+  getPresetRange,
+  parseDay,
+  type DateRange,
+  type Preset,
+} from '../lib/dateRange';
 import {useShareCsv} from './useShareCsv';
 
-/** `from` and `to` are the typed dates of the custom period. */
-export interface RecordValues extends DateRange {
+export interface RecordValues {
   /** Empty for the whole team. */
   memberId: string;
   period: Preset | 'custom';
+  /** The typed dates of the custom period. */
+  firstDay: string;
+  lastDay: string;
 }
 
 export function useTrainingRecordForm(initialMemberId = '') {
   const api = useApi();
   const {id: teamId, timezone} = useActiveTeam();
   const shareCsv = useShareCsv();
+  const initialRange = getPresetRange('last30Days', timezone);
   const form = useForm<RecordValues>({
     defaultValues: {
       memberId: initialMemberId,
       // One person's record is saved before their removal, so it must be complete.
       period: initialMemberId ? 'allTime' : 'last30Days',
-      ...getPresetRange('last30Days', timezone),
+      firstDay: initialRange.from,
+      lastDay: initialRange.to,
     },
   });
 
-  function getRange({period, from, to}: RecordValues): DateRange {
+  function getRange({period, firstDay, lastDay}: RecordValues): DateRange {
     return period === 'custom'
-      ? {from: parseDay(from) ?? from, to: parseDay(to) ?? to}
+      ? {from: parseDay(firstDay) ?? firstDay, to: parseDay(lastDay) ?? lastDay}
       : getPresetRange(period, timezone);
   }
 

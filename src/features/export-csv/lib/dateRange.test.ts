@@ -10,10 +10,16 @@ test.each([
   expect(getPresetRange(preset, 'America/New_York', NOW)).toEqual({from, to});
 });
 
-test.each(['2027-01-05', '2027/1/5', ' 2027.01.5 '])('parseDay reads "%s"', text => {
-  expect(parseDay(text)).toBe('2027-01-05');
-});
+test.each(['2027-01-05', '2027/1/5', ' 2027.01.5 '])(
+  'parseDay reads "%s"',
+  text => {
+    expect(parseDay(text)).toBe('2027-01-05');
+  },
+);
 
-test.each(['', '01/05/2027', '2027-02-29', '2027-13-01'])('parseDay rejects "%s"', text => {
-  expect(parseDay(text)).toBeUndefined();
-});
+test.each(['', '01/05/2027', '2027-02-29', '2027-13-01'])(
+  'parseDay rejects "%s"',
+  text => {
+    expect(parseDay(text)).toBeUndefined();
+  },
+);

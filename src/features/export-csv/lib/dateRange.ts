@@ -1,4 +1,9 @@
-export const PRESETS = ['last30Days', 'lastMonth', 'last12Months', 'allTime'] as const;
+export const PRESETS = [
+  'last30Days',
+  'lastMonth',
+  'last12Months',
+  'allTime',
+] as const;
 
 export type Preset = (typeof PRESETS)[number];
 
@@ -15,8 +20,17 @@ function buildDay(year: number, month: number, day: number) {
   return new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
 }
 
-export function getPresetRange(preset: Preset, timeZone: string, now = Date.now()): DateRange {
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', {year: 'numeric', month: 'numeric', day: 'numeric', timeZone})
+export function getPresetRange(
+  preset: Preset,
+  timeZone: string,
+  now = Date.now(),
+): DateRange {
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    timeZone,
+  })
     .format(now)
     .split('/')
     .map(Number);
@@ -41,6 +55,7 @@ export function parseDay(text: string): string | undefined {
   }
   const [year, month, day] = match.slice(1);
   const typedDay = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  const exists = buildDay(Number(year), Number(month), Number(day)) === typedDay;
+  const exists =
+    buildDay(Number(year), Number(month), Number(day)) === typedDay;
   return exists ? typedDay : undefined;
 }

@@ -14,17 +14,21 @@ interface Props {
   control: Control<RecordValues>;
 }
 
-function DayField({control, name}: Props & {name: 'from' | 'to'}) {
+function DayField({control, name}: Props & {name: 'firstDay' | 'lastDay'}) {
   const {t} = useTranslation('transfer');
   const {timezone} = useActiveTeam();
-  const firstDay = parseDay(useWatch({control, name: 'from'}));
+  const firstDay = parseDay(useWatch({control, name: 'firstDay'}));
 
   function validateDay(text: string) {
     const day = parseDay(text);
     if (!day) {
-      return t('record.invalidDate', {example: getPresetRange('lastMonth', timezone).to});
+      return t('record.invalidDate', {
+        example: getPresetRange('lastMonth', timezone).to,
+      });
     }
-    return name === 'to' && firstDay && day < firstDay ? translateError('invalid_date_range') : undefined;
+    return name === 'lastDay' && firstDay && day < firstDay
+      ? translateError('invalid_date_range')
+      : undefined;
   }
 
   return (
@@ -58,18 +62,27 @@ export function PeriodField({control}: Props) {
 
   return (
     <>
-      <SelectField label={t('record.period')} value={t(`record.periods.${field.value}`)} hint={formatRange(field.value)} onPress={() => setIsOpen(true)} />
+      <SelectField
+        label={t('record.period')}
+        value={t(`record.periods.${field.value}`)}
+        hint={formatRange(field.value)}
+        onPress={() => setIsOpen(true)}
+      />
       {field.value === 'custom' && (
         <>
-          <DayField control={control} name="from" />
-          <DayField control={control} name="to" />
+          <DayField control={control} name="firstDay" />
+          <DayField control={control} name="lastDay" />
         </>
       )}
       <OptionSheet
         visible={isOpen}
         onDismiss={() => setIsOpen(false)}
         title={t('record.period')}
-        options={PERIODS.map(period => ({value: period, label: t(`record.periods.${period}`), subtitle: formatRange(period)}))}
+        options={PERIODS.map(period => ({
+          value: period,
+          label: t(`record.periods.${period}`),
+          subtitle: formatRange(period),
+        }))}
         value={field.value}
         onSelect={field.onChange}
       />

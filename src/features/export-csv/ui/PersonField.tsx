@@ -26,7 +26,14 @@ export function PersonField({control, members}: Props) {
         placeholder={t('common:formerMember')}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet visible={isOpen} onDismiss={() => setIsOpen(false)} title={t('record.person')} options={options} value={field.value} onSelect={field.onChange} />
+      <OptionSheet
+        visible={isOpen}
+        onDismiss={() => setIsOpen(false)}
+        title={t('record.person')}
+        options={options}
+        value={field.value}
+        onSelect={field.onChange}
+      />
     </>
   );
 }

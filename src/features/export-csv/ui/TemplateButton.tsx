@@ -5,5 +5,13 @@ import {useQuestionExport} from '../hooks/useQuestionExport';
 export function TemplateButton() {
   const {t} = useTranslation('transfer');
   const {shareFile, isSharing} = useQuestionExport('template');
-  return <Button variant="secondary" icon="tray-arrow-down" label={t('import.template')} busy={isSharing} onPress={shareFile} />;
+  return (
+    <Button
+      variant="secondary"
+      icon="tray-arrow-down"
+      label={t('import.template')}
+      busy={isSharing}
+      onPress={shareFile}
+    />
+  );
 }

@@ -25,11 +25,17 @@ export function useQuestionImport() {
       if (file.sizeBytes > MAX_FILE_BYTES) {
         throw new ApiError('spreadsheet_too_large');
       }
-      return api.upload('/teams/{teamId}/question-import/preview', {path, form: buildForm(file)});
+      return api.upload('/teams/{teamId}/question-import/preview', {
+        path,
+        form: buildForm(file),
+      });
     },
   });
   const submission = useContentMutation((file: PickedFile) =>
-    api.upload('/teams/{teamId}/question-import', {path, form: buildForm(file)}),
+    api.upload('/teams/{teamId}/question-import', {
+      path,
+      form: buildForm(file),
+    }),
   );
 
   async function pickFile() {
@@ -41,7 +47,9 @@ export function useQuestionImport() {
 
   function importFile() {
     if (preview.variables) {
-      submission.mutate(preview.variables, {onError: error => showError(error)});
+      submission.mutate(preview.variables, {
+        onError: error => showError(error),
+      });
     }
   }
 

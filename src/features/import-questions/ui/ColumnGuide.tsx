@@ -15,10 +15,17 @@ export function ColumnGuide() {
       <SectionTitle title={t('import.columnsTitle')} />
       <ListGroup>
         {COLUMNS.map(({name, ...tile}) => (
-          <ListRow key={name} {...tile} title={t(`import.columns.${name}.title`)} subtitle={t(`import.columns.${name}.subtitle`)} />
+          <ListRow
+            key={name}
+            {...tile}
+            title={t(`import.columns.${name}.title`)}
+            subtitle={t(`import.columns.${name}.subtitle`)}
+          />
         ))}
       </ListGroup>
-      <Text variant="caption" color="textSecondary" align="center">{t('import.limits')}</Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('import.limits')}
+      </Text>
     </>
   );
 }

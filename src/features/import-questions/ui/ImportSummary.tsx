@@ -6,10 +6,26 @@ export function ImportSummary({questionCount}: {questionCount: number}) {
   const {t} = useTranslation('transfer');
   const navigation = useAppNavigation();
   return (
-    <EmptyState icon="check" tone="success" title={t('import.done', {count: questionCount})} message={t('import.doneMessage')}>
+    <EmptyState
+      icon="check"
+      tone="success"
+      title={t('import.done', {count: questionCount})}
+      message={t('import.doneMessage')}>
       <Column gap="sm">
-        <Button label={t('import.makeQuiz')} onPress={() => navigation.replace('QuizEditor')} />
-        <Button variant="secondary" label={t('import.showQuestions')} onPress={() => navigation.popTo('Tabs', {screen: 'Content', params: {segment: 'questions'}})} />
+        <Button
+          label={t('import.makeQuiz')}
+          onPress={() => navigation.replace('QuizEditor')}
+        />
+        <Button
+          variant="secondary"
+          label={t('import.showQuestions')}
+          onPress={() =>
+            navigation.popTo('Tabs', {
+              screen: 'Content',
+              params: {segment: 'questions'},
+            })
+          }
+        />
       </Column>
     </EmptyState>
   );

@@ -1,6 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../shared/api';
-import {AnswerChip, Card, Chip, Column, Icon, Row, Text} from '../../../shared/ui';
+import {
+  AnswerChip,
+  Card,
+  Chip,
+  Column,
+  Icon,
+  Row,
+  Text,
+} from '../../../shared/ui';
 
 export function PreviewRow({row}: {row: Schemas['ImportRow']}) {
   const {t} = useTranslation('transfer');
@@ -11,15 +19,27 @@ export function PreviewRow({row}: {row: Schemas['ImportRow']}) {
     <Card>
       <Column gap="none">
         <Text variant="caption" color="textSecondary">
-          {sheetName ? t('import.sheetRow', {sheetName, number}) : t('import.row', {number})}
+          {sheetName
+            ? t('import.sheetRow', {sheetName, number})
+            : t('import.row', {number})}
         </Text>
-        {statement !== '' && <Text variant="bodyStrong" numberOfLines={problem && 3}>{statement}</Text>}
+        {statement !== '' && (
+          <Text variant="bodyStrong" numberOfLines={problem && 3}>
+            {statement}
+          </Text>
+        )}
       </Column>
       {problem ? (
         <Row>
-          <Icon name={isDuplicate ? 'content-copy' : 'alert-outline'} size={18} color={problemColor} />
+          <Icon
+            name={isDuplicate ? 'content-copy' : 'alert-outline'}
+            size={18}
+            color={problemColor}
+          />
           <Column fill>
-            <Text variant="small" color={problemColor}>{t(`import.problems.${problem}`)}</Text>
+            <Text variant="small" color={problemColor}>
+              {t(`import.problems.${problem}`)}
+            </Text>
           </Column>
         </Row>
       ) : (

@@ -8,6 +8,7 @@ interface Props {
   checked: boolean;
   onChange: (checked: boolean) => void;
   disabled?: boolean;
+  action?: ReactNode;
   children?: ReactNode;
 }
 
