@@ -105,3 +105,18 @@ test.each([
 
   await expect(api.get('/me')).rejects.toMatchObject(expected);
 });
+
+test.each([
+  ['{"code":"not_found"}', 'not_found'],
+  ['<html>Bad Gateway</html>', 'unknown'],
+])('a failed download with the body %s has the code %s', async (body, code) => {
+  const {api, adapter} = createRecordingClient();
+  const bytes = Uint8Array.from(body, character => character.charCodeAt(0));
+  adapter.mockRejectedValue(createResponseError(404, bytes.buffer));
+
+  await expect(
+    api.downloadBytes('/teams/{teamId}/question-export', {
+      path: {teamId: 'team'},
+    }),
+  ).rejects.toMatchObject({code});
+});
