@@ -42,4 +42,5 @@ CREATE TABLE question_states (
     wrong_count      integer NOT NULL,
     answer_count     integer NOT NULL,
     PRIMARY KEY (membership_id, question_id)
-);
+-- The free space lets an attempt update its ten rows within their page, without new index entries.
+) WITH (fillfactor = 85);

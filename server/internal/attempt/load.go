@@ -63,11 +63,12 @@ func loadOriginal(tx *gorm.DB, membershipID, clientID uuid.UUID) (model.Attempt,
 
 // is_retake is the same in every row; selecting it here saves a round trip.
 const servedQuestionsQuery = `
-SELECT q.id AS question_id, q.relearn_revision, r.answer, s.last_answered_at, s.streak, s.wrong_count, s.answer_count,
+SELECT q.id AS question_id, q.relearn_revision, s.last_answered_at, s.streak, s.wrong_count, s.answer_count,
+       CASE WHEN served.revision = q.revision THEN q.answer
+            ELSE (SELECT answer FROM question_revisions WHERE question_id = q.id AND revision = served.revision) END AS answer,
        EXISTS (SELECT FROM attempts WHERE cycle_id = ? AND membership_id = ? AND quiz_id = ? AND kind = 'counted') AS is_retake
 FROM unnest(CAST(? AS uuid[]), CAST(? AS integer[])) AS served (question_id, revision)
-JOIN question_revisions r USING (question_id, revision)
-JOIN questions q ON q.id = r.question_id AND q.team_id = ?
+JOIN questions q ON q.id = served.question_id AND q.team_id = ? AND served.revision BETWEEN 1 AND q.revision
 LEFT JOIN question_states s ON s.membership_id = ? AND s.question_id = q.id`
 
 // loadServedQuestions omits a question that is not the team's or lacks the answered revision.

@@ -11,10 +11,12 @@ import (
 )
 
 // Unlike leaderboard.LoadEntries, this reads no names and no members without attempts.
+// The subselects hide the ids from the planner, which would otherwise replan every call for a small team.
 const standingsQuery = `
 SELECT s.membership_id, s.quiz_count, s.correct_count, s.answer_count, s.duration_ms, s.last_finished_at
 FROM standings s JOIN memberships m ON m.id = s.membership_id
-WHERE s.cycle_id = ? AND m.team_id = ? AND m.role = 'staff' AND m.status = 'active'`
+WHERE s.cycle_id = (SELECT CAST(? AS uuid)) AND m.team_id = (SELECT CAST(? AS uuid))
+  AND m.role = 'staff' AND m.status = 'active'`
 
 // loadStandings returns the member's standing, which is empty before
 // their first counted attempt, and those of the other active staff.

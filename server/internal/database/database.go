@@ -2,18 +2,25 @@
 package database
 
 import (
+	"context"
 	"database/sql"
 	"errors"
 	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
 )
+
+func init() {
+	// Scan renders each statement with its arguments for the logger, even for one that discards it.
+	logger.RecorderParamsFilter = func(context.Context, string, ...any) (string, []any) { return "", nil }
+}
 
 // Open connects to databaseURL. Models take their CreatedAt and UpdatedAt from clock.
 func Open(databaseURL string, poolSize int, clock clockwork.Clock) (*gorm.DB, error) {
@@ -54,5 +61,15 @@ func openPool(databaseURL string) (*sql.DB, error) {
 	}
 	// Compiling a plan costs more than any of the server's queries take to run.
 	connectionConfig.RuntimeParams["jit"] = "off"
-	return stdlib.OpenDB(*connectionConfig), nil
+	return stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTextUUIDs)), nil
+}
+
+// registerTextUUIDs makes connection send UUIDs as text. uuid.UUID and model.IDList are
+// driver.Valuers that yield text, which pgx converts to binary only after a costly failed attempt.
+func registerTextUUIDs(_ context.Context, connection *pgx.Conn) error {
+	uuidType := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}}
+	connection.TypeMap().RegisterTypes([]*pgtype.Type{
+		uuidType, {Name: "_uuid", OID: pgtype.UUIDArrayOID, Codec: &pgtype.ArrayCodec{ElementType: uuidType}},
+	})
+	return nil
 }
