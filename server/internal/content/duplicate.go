@@ -11,10 +11,13 @@ import (
 	"truebite.app/server/internal/model"
 )
 
+// punctuationFolder undoes the substitutions that word processors and phone keyboards make.
+var punctuationFolder = strings.NewReplacer("‘", "'", "’", "'", "“", `"`, "”", `"`, "–", "-", "—", "-")
+
 // normalizeStatement returns the key under which two statements are duplicates. Inner
 // punctuation is significant, because "1.5 oz" and "15 oz" are different facts.
 func normalizeStatement(statement string) string {
-	return strings.Trim(norm.NFC.String(strings.ToLower(collapseWhitespace(statement))), " .!?¡¿")
+	return strings.Trim(norm.NFC.String(strings.ToLower(collapseWhitespace(punctuationFolder.Replace(statement)))), " .!?¡¿")
 }
 
 // statementIndex maps normalized statements, original and translated, to their question.

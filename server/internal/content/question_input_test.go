@@ -83,6 +83,10 @@ func TestNormalizeStatementIgnoresCaseSpacingAndEndPunctuation(t *testing.T) {
 	assert.Equal(t, normalizeStatement("el ajonjolí es un alérgeno"), normalizeStatement(" ¡El  AJONJOLI\u0301 es\nun alérgeno! "))
 }
 
+func TestNormalizeStatementIgnoresTypographicPunctuation(t *testing.T) {
+	assert.Equal(t, normalizeStatement(`The chef's "special" takes 5-10 minutes.`), normalizeStatement("The chef’s “special” takes 5–10 minutes."))
+}
+
 func TestNormalizeStatementKeepsNumbersDistinct(t *testing.T) {
 	assert.NotEqual(t, normalizeStatement("A shot is 1.5 oz."), normalizeStatement("A shot is 15 oz."))
 	assert.NotEqual(t, normalizeStatement("Freeze at -4°F."), normalizeStatement("Freeze at 4°F."))

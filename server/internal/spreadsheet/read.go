@@ -43,7 +43,7 @@ type Table struct {
 // HeaderMatcher reports whether cells is the header row of a table.
 type HeaderMatcher func(cells []string) bool
 
-// ReadTables returns one table for each sheet of content that has a header.
+// ReadTables returns one table for each visible sheet of content that has a header.
 func ReadTables(content []byte, isHeader HeaderMatcher) ([]Table, error) {
 	if len(content) > MaxFileBytes {
 		return nil, errTooLarge

@@ -33,6 +33,9 @@ func readXLSX(content []byte, isHeader HeaderMatcher) ([]Table, error) {
 	var tables []Table
 	remainingRows := MaxRowCount
 	for _, sheetName := range workbook.GetSheetList() {
+		if isVisible, err := workbook.GetSheetVisible(sheetName); err == nil && !isVisible {
+			continue
+		}
 		builder := tableBuilder{Table: Table{SheetName: sheetName}, isHeader: isHeader, remainingRows: remainingRows}
 		if err := readSheet(workbook, &builder); err != nil && !errors.Is(err, errNoHeader) {
 			return nil, err

@@ -81,6 +81,20 @@ func TestQuoteInsideAnUnquotedCellIsText(t *testing.T) {
 	require.Equal(t, []string{`A large pizza is 14" wide.|true|General|`}, summarizeRows(t, []byte("Statement,Answer\nA large pizza is 14\" wide.,1\n")))
 }
 
+func TestHiddenSheetIsNotRead(t *testing.T) {
+	workbook, err := excelize.OpenReader(bytes.NewReader(buildWorkbook(t)))
+	require.NoError(t, err)
+	_, err = workbook.NewSheet("Old menu")
+	require.NoError(t, err)
+	require.NoError(t, workbook.SetSheetRow("Old menu", "A1", &[]any{"Statement", "Answer"}))
+	require.NoError(t, workbook.SetSheetRow("Old menu", "A2", &[]any{"We serve oysters.", true}))
+	require.NoError(t, workbook.SetSheetVisible("Old menu", false))
+	buffer, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+
+	require.Equal(t, expectedSummaries, summarizeRows(t, buffer.Bytes()))
+}
+
 func TestRowNumbersMatchTheSpreadsheet(t *testing.T) {
 	rows, err := parseRows([]byte("Title\n\nStatement,Answer,Explanation\nOne.,T,\"Two\nlines\"\n\nThree.,F,\n"), model.English)
 
