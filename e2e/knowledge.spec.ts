@@ -14,7 +14,7 @@ test('acceptance 7: two correct answers make a question known, and a wrong one r
 
   await openApp(page, ana);
   await page.getByRole('tab', {name: 'My map'}).click();
-  await pressButton(page, /^Closing, Known, 100%/);
+  await pressButton(page, /^100%, Closing, .*Known$/);
   const question = page
     .getByTestId('topic-question')
     .filter({hasText: 'Closing statement 1'});
@@ -66,7 +66,7 @@ test('manager: names and topics stay in view while Team map scrolls', async ({
   await expect(lastCell).not.toBeInViewport();
   await lastCell.scrollIntoViewIfNeeded();
   await expect(
-    page.getByRole('button', {name: 'Cook 9', exact: true}),
+    page.getByRole('button', {name: 'Cook 9.', exact: true}),
   ).toBeInViewport();
   await expect(page.getByRole('heading', {name: /^Topic 8/})).toBeInViewport();
 

@@ -98,7 +98,7 @@ test.each<[RegExp, Partial<Schemas['Overview']>, string]>([
   [/1 reported problem/, {openReportCount: 1}, 'QuestionReports'],
   [/Activate a quiz/, {requiredCount: 0}, 'Content'],
   [/Dev Patel/, {}, 'Person'],
-  [/^Profile$/, {}, 'Profile'],
+  [/^Profile/, {}, 'Profile'],
 ])('opens the right screen from %s', async (name, fields, expectedRoute) => {
   await renderOverview(fields);
   await pressButton(name);

@@ -29,10 +29,10 @@ export function TopicTile({topic: {name, progress}, onPress}: Props) {
     <Card
       tone={tone}
       aria-label={[
-        name,
-        t(`states.${progress.state}`),
         percent,
+        name,
         ...counts,
+        t(`states.${progress.state}`),
       ].join(', ')}
       onPress={onPress}
       style={styles.tile}>

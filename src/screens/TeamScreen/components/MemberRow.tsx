@@ -33,7 +33,6 @@ export const MemberRow = memo(function MemberRowContent({
       edge={isLast ? 'bottom' : undefined}
       name={
         <Touchable
-          aria-label={displayName}
           onPress={() => navigation.navigate('Person', {memberId})}
           style={styles.name}>
           <GridText>{formatShortName(displayName)}</GridText>

@@ -1,4 +1,4 @@
-import type {Ref} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -12,7 +12,7 @@ import {useRefreshControl, type RefreshHandler} from './useRefreshControl';
 interface Props<Item>
   extends Omit<FlatListProps<Item>, 'data' | 'renderItem' | 'onRefresh'> {
   data: readonly Item[];
-  renderItem: (info: ListRenderItemInfo<Item>) => React.ReactElement | null;
+  renderItem: (info: ListRenderItemInfo<Item>) => ReactElement | null;
   /** Joins the rows into one card. Otherwise items are spaced like cards. */
   grouped?: boolean;
   onRefresh?: RefreshHandler;
@@ -40,7 +40,6 @@ export function List<Item>({
 
   return (
     <FlatList
-      tabIndex={0}
       data={data}
       renderItem={grouped ? renderGroupedItem : renderItem}
       keyboardShouldPersistTaps="handled"

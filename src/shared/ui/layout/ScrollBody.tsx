@@ -13,8 +13,6 @@ export function ScrollBody({children, onRefresh}: Props) {
   const styles = useScrollStyles();
   return (
     <ScrollView
-      // A hardware keyboard can scroll only a focusable region.
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       style={styles.viewport}

@@ -36,7 +36,6 @@ export function Sheet({
       <SheetPanel {...panelProps}>
         {scroll ? (
           <ScrollView
-            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
             {children}
