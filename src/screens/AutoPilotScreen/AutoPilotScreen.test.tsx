@@ -6,12 +6,9 @@ function renderAutoPilot(arrange?: (app: TestApp) => unknown) {
   return renderApp({plan: 'pro', route: {name: 'AutoPilot'}, arrange});
 }
 
+// Role queries do not match Android's switch, so it is found by its label.
 async function setSwitch(name: string, value: boolean) {
-  await fireEvent(
-    await screen.findByRole('switch', {name}),
-    'valueChange',
-    value,
-  );
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
 async function saveAutoPilot() {
