@@ -30,12 +30,19 @@ type element struct {
 
 // find returns the descendant at path, or nil. The receiver may be nil.
 func (e *element) find(path ...string) *element {
-	if e == nil || len(path) == 0 {
-		return e
+	for _, name := range path {
+		e = e.findChild(name)
+	}
+	return e
+}
+
+func (e *element) findChild(name string) *element {
+	if e == nil {
+		return nil
 	}
 	for _, child := range e.children {
-		if child.name == path[0] {
-			return child.find(path[1:]...)
+		if child.name == name {
+			return child
 		}
 	}
 	return nil

@@ -3,6 +3,7 @@ package textextract_test
 import (
 	"bytes"
 	"context"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -37,7 +38,7 @@ func assertFailure(t *testing.T, content []byte, expected textextract.Reason) {
 }
 
 func TestExtractReportsWhyAFileIsUnusable(t *testing.T) {
-	encryptedDOCX := append(samplefile.BuildLegacyWordFile()[:512], "E\x00n\x00c\x00r\x00y\x00p\x00t\x00e\x00d\x00P\x00a\x00c\x00k\x00a\x00g\x00e\x00"...)
+	encryptedDOCX := slices.Concat(samplefile.BuildLegacyWordFile()[:512], []byte("E\x00n\x00c\x00r\x00y\x00p\x00t\x00e\x00d\x00P\x00a\x00c\x00k\x00a\x00g\x00e\x00"))
 	tests := map[string]struct {
 		content  []byte
 		expected textextract.Reason

@@ -17,7 +17,7 @@ const (
 var encryptedPackageName = []byte("E\x00n\x00c\x00r\x00y\x00p\x00t\x00e\x00d\x00P\x00a\x00c\x00k\x00a\x00g\x00e\x00")
 
 func init() {
-	// The default limit judges the character set by the first few kilobytes only.
+	// By default only the first few kilobytes are read, and the signs of a DOCX or DOC file can lie later.
 	mimetype.SetLimit(0)
 }
 

@@ -3,6 +3,7 @@ package textextract
 import (
 	"math"
 	"regexp"
+	"slices"
 	"unicode"
 
 	"github.com/klippa-app/go-pdfium"
@@ -13,6 +14,9 @@ import (
 
 // lineEndHyphen is the character that PDFium puts in place of a hyphen at the end of a line.
 const lineEndHyphen = '\x02'
+
+// maskedCharacter stands for a line-end hyphen or an unmapped glyph in the result of FPDFText_GetText.
+const maskedCharacter = '\ufffe'
 
 var boldFontPattern = regexp.MustCompile(`(?i)bold|black|heavy|demi|CMBX`)
 
@@ -50,32 +54,54 @@ func readPDFLines(instance pdfium.Pdfium, pageIndex requests.PageByIndex) ([]pdf
 	return lines, err
 }
 
-func (p pdfTextPage) readWords() ([]pdfWord, error) {
+// readCharacters returns one rune for each of PDFium's character indexes.
+func (p pdfTextPage) readCharacters() ([]rune, error) {
 	counted, err := p.instance.FPDFText_CountChars(&requests.FPDFText_CountChars{TextPage: p.handle})
+	if err != nil || counted.Count <= 0 {
+		return nil, err
+	}
+	whole, err := p.instance.FPDFText_GetText(&requests.FPDFText_GetText{TextPage: p.handle, Count: counted.Count})
 	if err != nil {
 		return nil, err
 	}
-	var words []pdfWord
-	var characters []rune
-	for index := range counted.Count {
+	if characters := []rune(whole.Text); len(characters) == counted.Count && !slices.Contains(characters, maskedCharacter) {
+		return characters, nil
+	}
+
+	// The bulk call has dropped or masked characters that the layout needs.
+	characters := make([]rune, counted.Count)
+	for index := range characters {
 		response, err := p.instance.FPDFText_GetUnicode(&requests.FPDFText_GetUnicode{TextPage: p.handle, Index: index})
 		if err != nil {
 			return nil, err
 		}
-		character := rune(response.Unicode) //nolint:gosec // A code point has at most 21 bits.
+		characters[index] = rune(response.Unicode)
+	}
+	return characters, nil
+}
+
+func (p pdfTextPage) readWords() ([]pdfWord, error) {
+	characters, err := p.readCharacters()
+	if err != nil {
+		return nil, err
+	}
+	var words []pdfWord
+	startIndex := 0
+	for index, character := range append(characters, ' ') {
 		endIndex := index
-		if !unicode.IsSpace(character) {
-			characters, endIndex = append(characters, character), index+1
-		}
-		isWordEnd := unicode.IsSpace(character) || character == lineEndHyphen || index == counted.Count-1
-		if !isWordEnd || len(characters) == 0 {
+		if character == lineEndHyphen {
+			endIndex++
+		} else if !unicode.IsSpace(character) {
 			continue
 		}
-		word, err := p.locateWord(string(characters), endIndex-len(characters), endIndex-1)
-		if err != nil {
-			return nil, err
+		if endIndex > startIndex {
+			word, err := p.locateWord(string(characters[startIndex:endIndex]), startIndex, endIndex-1)
+			if err != nil {
+				return nil, err
+			}
+			words = append(words, word)
 		}
-		words, characters = append(words, word), characters[:0]
+		startIndex = index + 1
 	}
 	return words, nil
 }

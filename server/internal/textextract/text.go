@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"io"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -52,7 +53,9 @@ func DecodeText(content []byte) (string, error) {
 	if len(content) == 0 {
 		return "", nil
 	}
-	reader, err := charset.NewReader(bytes.NewReader(content), mimetype.Detect(content).String())
+	// mimetype reports a character set for text/plain but not for CSV; a first line without cells rules CSV out.
+	mediaType := mimetype.Detect(slices.Concat([]byte(".\n"), content)).String()
+	reader, err := charset.NewReader(bytes.NewReader(content), mediaType)
 	if err != nil {
 		return "", err
 	}
