@@ -43,7 +43,7 @@ export const settings: typeof english = {
     title: 'Miembros',
     search: 'Buscar por nombre',
     you: '{{name}} (tú)',
-    summary: '{{role}} · desde {{date}}',
+    summary: '{{role}} · {{date}}',
     actions: 'Acciones para {{name}}',
     emptyTitle: 'Por ahora solo estás tú',
     emptyMessage: 'Comparte tu invitación y verás aquí a quienes se unan.',
