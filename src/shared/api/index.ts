@@ -1,5 +1,4 @@
 export {ApiError, hasStatus} from './ApiError';
-export {applyFieldErrors} from './applyFieldErrors';
 export {createApiClient, type ApiClient, type ApiConnection} from './client';
 export {createSubmitHandler} from './createSubmitHandler';
 export {limits} from './limits.generated';

@@ -31,7 +31,6 @@ export {FormTextField} from './form/FormTextField';
 export {SearchField} from './form/SearchField';
 export {SelectField} from './form/SelectField';
 export {SubmitButton} from './form/SubmitButton';
-export {TextField} from './form/TextField';
 export {useDiscardGuard} from './form/useDiscardGuard';
 export {List} from './layout/List';
 export {Screen} from './layout/Screen';
