@@ -101,7 +101,7 @@ export const transfer = {
     done_one: '1 quiz copied to {{teamName}}',
     done_other: '{{count}} quizzes copied to {{teamName}}',
     doneMessage:
-      'Copies arrive as drafts. Activate them there when you want that team to take them.',
+      'Copies arrive as drafts. Activate them in Content when you want that team to take them.',
     openTeam: 'Open {{teamName}}',
     noTeamTitle: 'No other team to copy to',
     noTeamMessage:

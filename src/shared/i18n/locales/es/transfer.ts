@@ -106,7 +106,7 @@ export const transfer: typeof english = {
     done_one: '1 quiz copiado a {{teamName}}',
     done_other: '{{count}} quizzes copiados a {{teamName}}',
     doneMessage:
-      'Las copias llegan como borradores. Actívalas allí cuando quieras que ese equipo las responda.',
+      'Las copias llegan como borradores. Actívalas en Contenido cuando quieras que ese equipo las responda.',
     openTeam: 'Abrir {{teamName}}',
     noTeamTitle: 'No hay otro equipo al cual copiar',
     noTeamMessage:
