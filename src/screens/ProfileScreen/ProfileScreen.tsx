@@ -43,7 +43,9 @@ export function ProfileScreen() {
           title={t('signOut.action')}
           trailing={null}
           disabled={isSigningOut}
-          onPress={signOut}
+          onPress={() => {
+            void signOut();
+          }}
         />
         {activeTeam?.role === 'staff' && <LeaveTeamRow team={activeTeam} />}
         <DeleteAccountRow />

@@ -19,7 +19,7 @@ test.each([
 
   await pressButton(rowName);
 
-  expect(getCurrentRouteName()).toBe(expectedRoute);
+  await waitFor(() => expect(getCurrentRouteName()).toBe(expectedRoute));
 });
 
 test('a Pro team shows the state of Auto-Pilot', async () => {

@@ -67,7 +67,9 @@ export function LeaveTeamRow({team}: {team: Team}) {
       subtitle={teamName}
       trailing={null}
       disabled={isPending}
-      onPress={confirmLeave}
+      onPress={() => {
+        void confirmLeave();
+      }}
     />
   );
 }
