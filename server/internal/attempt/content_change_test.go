@@ -73,12 +73,22 @@ func TestQueuedAttemptCountsAfterAQuestionIsRetired(t *testing.T) {
 	assert.Equal(t, model.AttemptCounted, f.ana.SubmitAttempt(queued).Kind)
 }
 
-func TestQueuedAttemptAtAWithdrawnQuizIsStoredAsPractice(t *testing.T) {
+func TestQueuedAttemptCountsAfterItsQuizIsWithdrawn(t *testing.T) {
 	f := newFixture(t)
 	queued := f.buildAttempt(0)
 	f.archiveQuiz()
 
-	assert.Equal(t, model.AttemptPractice, f.ana.SubmitAttempt(queued).Kind)
+	assert.Equal(t, model.AttemptCounted, f.ana.SubmitAttempt(queued).Kind)
+}
+
+func TestQuizWithdrawnInAnEarlierCycleIsPractice(t *testing.T) {
+	f := newFixture(t)
+	request := f.buildAttempt(0)
+	f.archiveQuiz()
+	f.team.CloseCycle()
+	request.StartedAt = f.server.Clock.Now()
+
+	assert.Equal(t, model.AttemptPractice, f.ana.SubmitAttempt(request).Kind)
 }
 
 func TestWithdrawingAQuizKeepsItsCountedAttempt(t *testing.T) {

@@ -99,7 +99,7 @@ func classifyAttempt(attempt model.Attempt, cycle model.Cycle, role model.Role, 
 	switch {
 	case attempt.QuizID == nil:
 		return model.AttemptReview
-	case isRetake || role != model.RoleStaff || !slices.Contains(cycle.DueQuizIDs, *attempt.QuizID):
+	case isRetake || role != model.RoleStaff || !cycle.WasDue(*attempt.QuizID):
 		return model.AttemptPractice
 	case cycle.Status == model.CycleClosed || !attempt.ReceivedAt.Before(cycle.EndsAt):
 		return model.AttemptLate

@@ -66,13 +66,8 @@ func TestAttemptCountsWithAWrongPhoneClock(t *testing.T) {
 func TestAttemptThatWaitsForClosingIsLate(t *testing.T) {
 	f := newFixture(t)
 	request := f.buildAttempt(0)
-	closing := f.server.DB.Begin()
-	require.NoError(t, closing.Exec("SELECT FROM cycles FOR UPDATE").Error)
-	response := make(chan apitest.Response, 1)
-	go func() { response <- f.ana.Post("/attempts", request) }()
-	f.server.WaitUntil("the attempt waits for the cycle lock", func() bool {
-		return f.server.CountRows("pg_stat_activity", "datname = current_database() AND wait_event_type = 'Lock'") > 0
-	})
+	closing := f.server.BeginTransaction("SELECT FROM cycles FOR UPDATE")
+	response := f.server.StartBlockedRequest(func() apitest.Response { return f.ana.Post("/attempts", request) })
 
 	require.NoError(t, closing.Exec("UPDATE cycles SET status = 'closed'").Error)
 	require.NoError(t, closing.Commit().Error)

@@ -127,9 +127,7 @@ func TestClosingWaitsForAnAttemptBeingStored(t *testing.T) {
 
 	var group errgroup.Group
 	group.Go(func() error { return f.server.Services.Cycles.CloseOverdue(t.Context()) })
-	f.server.WaitUntil("closing waits for the lock", func() bool {
-		return f.server.CountRows("pg_stat_activity", "datname = current_database() AND wait_event_type = 'Lock'") > 0
-	})
+	f.server.WaitForBlockedQuery()
 	require.NoError(t, attemptTx.Commit().Error)
 	require.NoError(t, group.Wait())
 

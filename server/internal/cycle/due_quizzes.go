@@ -46,6 +46,8 @@ func (s *Service) saveWithDueQuizzes(tx *gorm.DB, current state) error {
 	if err != nil {
 		return err
 	}
+	cycle.WithdrawnQuizIDs = slices.DeleteFunc(slices.Concat(current.cycle.WithdrawnQuizIDs, current.cycle.DueQuizIDs),
+		func(id uuid.UUID) bool { return slices.Contains(cycle.DueQuizIDs, id) })
 	if err := tx.Save(&cycle).Error; err != nil {
 		return fmt.Errorf("save cycle %d of team %s: %w", cycle.Index, cycle.TeamID, err)
 	}

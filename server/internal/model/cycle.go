@@ -1,6 +1,7 @@
 package model
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,13 +18,15 @@ const (
 
 // Cycle is one leaderboard period. EndsAt is exclusive.
 type Cycle struct {
-	ID               uuid.UUID `gorm:"default:gen_random_uuid()"`
-	TeamID           uuid.UUID
-	Index            int
-	StartsAt         time.Time
-	EndsAt           time.Time
-	Status           CycleStatus
-	DueQuizIDs       IDList `gorm:"column:due_quiz_ids"`
+	ID         uuid.UUID `gorm:"default:gen_random_uuid()"`
+	TeamID     uuid.UUID
+	Index      int
+	StartsAt   time.Time
+	EndsAt     time.Time
+	Status     CycleStatus
+	DueQuizIDs IDList `gorm:"column:due_quiz_ids"`
+	// WithdrawnQuizIDs were due earlier in the cycle and are not due now.
+	WithdrawnQuizIDs IDList `gorm:"column:withdrawn_quiz_ids"`
 	CycleLength      CycleLength
 	Timezone         string
 	RequiredPerCycle int
@@ -33,6 +36,11 @@ type Cycle struct {
 	RestInterval       *int
 	ReminderSent       bool
 	WinnerMembershipID *uuid.UUID
+}
+
+// WasDue reports whether the quiz has been due at any time in the cycle.
+func (c Cycle) WasDue(quizID uuid.UUID) bool {
+	return slices.Contains(c.DueQuizIDs, quizID) || slices.Contains(c.WithdrawnQuizIDs, quizID)
 }
 
 // MemberStatus is a staff member's result against a cycle's requirement and goal.
