@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"errors"
 
 	"gorm.io/gorm"
 
@@ -67,11 +68,10 @@ func (s *Service) LogIn(ctx context.Context, email, password, clientIP string) (
 	if err != nil {
 		return SignIn{}, err
 	}
-	db := s.DB.WithContext(ctx)
 	var user model.User
 	checks := []ratelimit.Check{{Rule: failedLoginsPerAccount, Subject: email}, {Rule: failedGuessesPerIP, Subject: clientIP}}
 	err = s.limiter.LimitFailures(ctx, checks, func() error {
-		if err := db.Find(&user, "email = ?", email).Error; err != nil {
+		if err := s.DB.WithContext(ctx).Find(&user, "email = ?", email).Error; err != nil {
 			return err
 		}
 		if !s.matchesPassword(user, password) {
@@ -82,7 +82,15 @@ func (s *Service) LogIn(ctx context.Context, email, password, clientIP string) (
 	if err != nil {
 		return SignIn{}, err
 	}
-	return s.StartSession(db, user)
+	var result SignIn
+	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
+		if err := lockVerifiedUser(tx, user, errInvalidCredentials); err != nil {
+			return err
+		}
+		result, err = s.StartSession(tx, user)
+		return err
+	})
+	return result, err
 }
 
 // SetPassword sets the caller's password and revokes their other sessions.
@@ -106,9 +114,22 @@ func (s *Service) SetPassword(ctx context.Context, identity Identity, currentPas
 		return err
 	}
 	return database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
+		if err := lockVerifiedUser(tx, user, apperror.ErrUnauthenticated); err != nil {
+			return err
+		}
 		if err := tx.Model(&user).Update("password_hash", hash).Error; err != nil {
 			return err
 		}
 		return s.revokeSessions(tx, user.ID, identity.SessionID)
 	})
+}
+
+// lockVerifiedUser locks the user's row, or returns staleError when its password hash is no longer
+// user.PasswordHash. bcrypt runs outside the lock, so a reset can commit while a password is verified.
+func lockVerifiedUser(tx *gorm.DB, user model.User, staleError error) error {
+	err := tx.Clauses(database.ForUpdate).Take(&model.User{}, "id = ? AND password_hash IS NOT DISTINCT FROM ?", user.ID, user.PasswordHash).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return staleError
+	}
+	return err
 }

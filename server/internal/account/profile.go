@@ -55,10 +55,6 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, changes P
 // DeleteAccount erases the user; foreign keys erase every row that belongs to them.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	return database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
-		// The lock keeps the user from creating or joining a team after the last-admin check.
-		if err := tx.Exec("SELECT FROM users WHERE id = ? FOR UPDATE", userID).Error; err != nil {
-			return err
-		}
 		if err := s.teams.PrepareAccountDeletion(tx, userID); err != nil {
 			return err
 		}

@@ -56,28 +56,6 @@ func (s *Service) Leave(ctx context.Context, teamID, membershipID uuid.UUID) err
 	})
 }
 
-// PrepareAccountDeletion fails when the user is a team's last admin. Otherwise
-// it deletes their totals in open cycles; closed cycles keep an anonymous row.
-func (s *Service) PrepareAccountDeletion(tx *gorm.DB, userID uuid.UUID) error {
-	teamIDs, err := listTeamIDs(tx, userID)
-	if err != nil {
-		return err
-	}
-	for _, teamID := range teamIDs {
-		if _, err := lockTeam(tx, teamID); err != nil {
-			return err
-		}
-		if err := requireAdmin(tx.Where("user_id <> ?", userID), teamID); err != nil {
-			return err
-		}
-		s.publishRosterChange(tx, teamID)
-	}
-	return tx.Exec(`
-		DELETE FROM standings USING cycles, memberships
-		WHERE cycles.id = standings.cycle_id AND cycles.status = 'open'
-			AND memberships.id = standings.membership_id AND memberships.user_id = ?`, userID).Error
-}
-
 // PublishMemberChange tells each of the user's teams to refetch the views that show the user.
 func (s *Service) PublishMemberChange(tx *gorm.DB, userID uuid.UUID) error {
 	teamIDs, err := listTeamIDs(tx, userID)
