@@ -21,8 +21,9 @@ const (
 )
 
 type pushArgs struct {
-	TeamID   uuid.UUID `json:"teamId"`
-	EventKey string    `json:"eventKey"`
+	TeamID    uuid.UUID              `json:"teamId"`
+	EventKey  string                 `json:"eventKey"`
+	EventKind model.NotificationKind `json:"eventKind"`
 }
 
 func (pushArgs) Kind() string { return "push" }
@@ -50,11 +51,14 @@ func (s *Service) enqueuePush(tx *gorm.DB, event Event, timezone string, now tim
 		// River schedules by the system clock, not by the injected one.
 		options.ScheduledAt = time.Now().Add(delay)
 	}
-	return s.Jobs.Enqueue(tx, pushArgs{TeamID: event.TeamID, EventKey: event.Key}, options)
+	return s.Jobs.Enqueue(tx, pushArgs{TeamID: event.TeamID, EventKey: event.Key, EventKind: event.Kind}, options)
 }
 
 // deliverPush sends one event's pending pushes, one Send call per language.
 func (s *Service) deliverPush(ctx context.Context, job *river.Job[pushArgs]) error {
+	if err := s.muteDisabledPushes(ctx, job.Args); err != nil {
+		return err
+	}
 	var pending []row
 	err := selectVisible(s.DB.WithContext(ctx)).
 		Where("notifications.team_id = ? AND event_key = ? AND push_status = ?", job.Args.TeamID, job.Args.EventKey, model.PushPending).
@@ -79,6 +83,15 @@ func (s *Service) deliverPush(ctx context.Context, job *river.Job[pushArgs]) err
 		}
 	}
 	return errors.Join(failures...)
+}
+
+// muteDisabledPushes applies the toggles again, because a push can wait for hours.
+func (s *Service) muteDisabledPushes(ctx context.Context, args pushArgs) error {
+	return s.DB.WithContext(ctx).Exec(`
+		UPDATE notifications SET push_status = 'muted' FROM users
+		WHERE team_id = ? AND event_key = ? AND push_status = 'pending'
+			AND users.id = notifications.user_id AND NOT users.`+definitions[args.EventKind].toggleColumn,
+		args.TeamID, args.EventKey).Error
 }
 
 func (s *Service) send(ctx context.Context, rows []row) error {

@@ -86,6 +86,27 @@ func TestPushWaitsDuringQuietHours(t *testing.T) {
 	require.Len(t, f.Pushes.ListPushes(f.ana.User.ID), 1)
 }
 
+func TestToggleDisabledDuringQuietHoursMutesTheWaitingPush(t *testing.T) {
+	f := setUp(t)
+	f.Clock.Advance(13 * time.Hour)
+	f.notifyAna()
+
+	f.ana.Patch("/me", apitest.Object{"notifications": api.NotificationToggles{Winner: true}}).RequireOK()
+	f.ReleaseDelayedJobs()
+
+	require.Empty(t, f.Pushes.ListPushes(f.ana.User.ID))
+}
+
+func TestNotificationsAreDeletedAfter90Days(t *testing.T) {
+	f := setUp(t)
+	f.notifyAna()
+
+	f.Clock.Advance(90*24*time.Hour + time.Second)
+	f.RunScheduledTasks()
+
+	require.Empty(t, f.listNotifications())
+}
+
 func TestPushIsMarkedFailedAfterThreeRetries(t *testing.T) {
 	f := setUp(t)
 	f.Pushes.SetError(errors.New("sender is down"))
