@@ -50,6 +50,15 @@ func (index statementIndex) findQuestion(statement string) *model.Question {
 	return index[normalizeStatement(statement)]
 }
 
+// checkStatementIsUnique fails when another question of the team has the statement of question.
+func checkStatementIsUnique(tx *gorm.DB, question model.Question) error {
+	others, err := loadStatementIndex(tx.Where("id <> ?", question.ID), question.TeamID)
+	if err == nil && others.findQuestion(question.Statement) != nil {
+		return errDuplicateStatement
+	}
+	return err
+}
+
 // FindDuplicates reports for each statement whether it repeats one of the team's questions
 // or an earlier element of statements, ignoring case, spacing and end punctuation.
 func FindDuplicates(db *gorm.DB, teamID uuid.UUID, statements []string) ([]bool, error) {

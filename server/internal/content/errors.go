@@ -16,5 +16,8 @@ var (
 	errTopicNameTaken  = apperror.NewFieldError("name", "topic_name_taken", "another topic of the team has this name")
 	errMergeIntoItself = apperror.NewFieldError("targetTopicId", "invalid", "targetTopicId must differ from topicId")
 
+	errQuestionLimit   = apperror.New(apperror.KindConflict, "team_question_limit", "a team has at most 10,000 questions")
+	errActiveQuizLimit = apperror.New(apperror.KindConflict, "active_quiz_limit", "a team has at most 100 active quizzes")
+
 	errModelUnavailable = apperror.New(apperror.KindUnavailable, "model_unavailable", "the text model returned no translation")
 )

@@ -70,7 +70,10 @@ func (s *Service) CreateQuestions(tx *gorm.DB, teamID uuid.UUID, inputs []Questi
 		questions = append(questions, question)
 		outcomes[index] = CreatedQuestion{ID: question.ID, Status: question.Status}
 	}
-	return outcomes, insertQuestions(tx, questions)
+	if err := insertQuestions(tx, questions); err != nil {
+		return nil, err
+	}
+	return outcomes, checkQuestionLimit(tx, teamID)
 }
 
 func insertQuestions(tx *gorm.DB, questions []model.Question) error {

@@ -53,6 +53,9 @@ func checkTransition(tx *gorm.DB, question model.Question, status model.Question
 	if !slices.Contains(allowedTransitions[question.Status], status) {
 		return errStatusConflict
 	}
+	if question.Status == model.QuestionDiscarded {
+		return checkStatementIsUnique(tx, question)
+	}
 	if status != model.QuestionDraft {
 		return nil
 	}

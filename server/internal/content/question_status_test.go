@@ -56,6 +56,16 @@ func TestEveryStatusChangeCanBeUndone(t *testing.T) {
 	}
 }
 
+func TestDiscardCannotBeUndoneOnceAnotherQuestionHasTheStatement(t *testing.T) {
+	t.Parallel()
+	_, team := startTeam(t)
+	discarded := createQuestion(team, api.QuestionRequest{Statement: "a", Status: model.QuestionDraft})
+	team.SetQuestionStatus(discarded.ID, "discarded").RequireOK()
+	createQuestion(team, api.QuestionRequest{Statement: "a"})
+
+	team.SetQuestionStatus(discarded.ID, "draft").RequireFieldError("statement", "duplicate_statement")
+}
+
 func TestSettingTheCurrentStatusSucceeds(t *testing.T) {
 	t.Parallel()
 	_, team := startTeam(t)

@@ -25,8 +25,10 @@ func (s *Service) UpdateQuestion(ctx context.Context, teamID, questionID uuid.UU
 		}
 		edited := applyEdit(previous, input)
 		edited.UpdatedAt = s.Clock.Now()
-		if err := checkStatementIsUnique(tx, previous, edited.Statement); err != nil {
-			return err
+		if edited.Statement != previous.Statement {
+			if err := checkStatementIsUnique(tx, edited); err != nil {
+				return err
+			}
 		}
 		topics, err := loadTopicResolver(tx, teamID, edited.UpdatedAt)
 		if err != nil {
@@ -41,20 +43,6 @@ func (s *Service) UpdateQuestion(ctx context.Context, teamID, questionID uuid.UU
 		return QuestionDetail{}, err
 	}
 	return s.GetQuestion(ctx, teamID, questionID)
-}
-
-func checkStatementIsUnique(tx *gorm.DB, question model.Question, statement string) error {
-	if statement == question.Statement {
-		return nil
-	}
-	statements, err := loadStatementIndex(tx, question.TeamID)
-	if err != nil {
-		return err
-	}
-	if existing := statements.findQuestion(statement); existing != nil && existing.ID != question.ID {
-		return errDuplicateStatement
-	}
-	return nil
 }
 
 func saveEdit(tx *gorm.DB, previous, edited model.Question) error {

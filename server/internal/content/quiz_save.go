@@ -48,7 +48,7 @@ func (s *Service) CreateQuizzes(tx *gorm.DB, teamID uuid.UUID, inputs []QuizInpu
 	if err := tx.CreateInBatches(versions, insertBatchSize).Error; err != nil {
 		return nil, fmt.Errorf("insert quiz versions: %w", err)
 	}
-	return quizzes, s.cycles.SyncDueQuizzes(tx, teamID)
+	return quizzes, s.applyActiveQuizzes(tx, teamID)
 }
 
 // UpdateQuiz saves a quiz's title, questions and status, and updates the open cycle's due quizzes.
@@ -64,12 +64,20 @@ func (s *Service) UpdateQuiz(ctx context.Context, teamID, quizID uuid.UUID, inpu
 		if err := saveQuiz(tx, previous, applyQuizInput(previous, input)); err != nil {
 			return err
 		}
-		return s.cycles.SyncDueQuizzes(tx, teamID)
+		return s.applyActiveQuizzes(tx, teamID)
 	})
 	if err != nil {
 		return QuizDetail{}, err
 	}
 	return s.GetQuiz(ctx, teamID, quizID)
+}
+
+// applyActiveQuizzes checks the number of active quizzes in tx and updates the open cycle's due quizzes.
+func (s *Service) applyActiveQuizzes(tx *gorm.DB, teamID uuid.UUID) error {
+	if err := checkActiveQuizLimit(tx, teamID); err != nil {
+		return err
+	}
+	return s.cycles.SyncDueQuizzes(tx, teamID)
 }
 
 // validateQuizzes validates inputs and checks that they hold approved questions of the team only.

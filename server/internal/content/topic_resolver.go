@@ -12,9 +12,6 @@ import (
 	"truebite.app/server/internal/model"
 )
 
-// MaxTopicCount bounds a team's topics, which the maps and the editor list in full.
-const MaxTopicCount = 200
-
 // topicResolver finds or creates a team's topics by name within one transaction.
 type topicResolver struct {
 	tx     *gorm.DB

@@ -9,6 +9,7 @@ import (
 	"github.com/riverqueue/river"
 	"gorm.io/gorm"
 
+	"truebite.app/server/internal/apperror"
 	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/jobs"
 	"truebite.app/server/internal/model"
@@ -71,11 +72,17 @@ func (s *Service) generateDrafts(ctx context.Context, target jobTarget, document
 		}
 	}
 
-	return s.finishJob(ctx, target, func(tx *gorm.DB, locked *model.Document) error {
+	err := s.finishJob(ctx, target, func(tx *gorm.DB, locked *model.Document) error {
 		draftCount, err := s.saveDrafts(tx, *locked, balanceAnswers(batch.drafts))
 		locked.IsGenerating, locked.LastDraftCount, locked.UsedChunkIndexes = false, &draftCount, batch.document.UsedChunkIndexes
 		return err
 	})
+	// A retry would call the model again and exceed the same content limit.
+	if refusal, isRefused := errors.AsType[*apperror.Error](err); isRefused {
+		s.Logger.Warn("drafts were refused", "documentId", document.ID, "error", refusal)
+		return s.failJob(ctx, target, ReasonGenerationFailed)
+	}
+	return err
 }
 
 // saveDrafts returns the number of drafts stored, which leaves out statements added since they were checked.

@@ -12,6 +12,7 @@ import (
 
 	"truebite.app/server/internal/api"
 	"truebite.app/server/internal/app"
+	"truebite.app/server/internal/content"
 	"truebite.app/server/internal/model"
 	"truebite.app/server/internal/textmodel"
 	"truebite.app/server/test/apitest"
@@ -102,6 +103,19 @@ func TestModelFailureFailsTheDocumentAndTellsTheAdmin(t *testing.T) {
 	assert.Equal(t, model.DocumentFailed, document.Status)
 	assert.Equal(t, new("generation_failed"), document.FailureReason)
 	assert.Equal(t, 1, s.countFailureNotifications())
+}
+
+func TestDraftsPastAContentLimitFailTheDocumentWithoutARetry(t *testing.T) {
+	s := startScenario(t, withDrafts(buildDraft("Drain the fryers cold.", true)))
+	require.NoError(t, s.server.DB.Exec(`
+		INSERT INTO topics (team_id, name, language, translated_name, created_at)
+		SELECT ?, 'Topic ' || number, 'en', '', now() FROM generate_series(1, ?) AS number`, s.ID, content.MaxTopicCount).Error)
+	uploaded := s.UploadDocument("Closing.txt", []byte(checklist))
+
+	document := s.runAction(uploaded.ID, "generate")
+
+	assert.Equal(t, new("generation_failed"), document.FailureReason)
+	assert.Zero(t, s.server.CountRows("river_job", "kind = 'generate_drafts' AND attempt > 1"))
 }
 
 func TestRetryAfterAFailedGenerationCreatesDrafts(t *testing.T) {

@@ -205,6 +205,8 @@ export const content = {
     too_few_questions: 'An active quiz needs at least 5 questions.',
     too_many_questions: 'A quiz holds up to 10 questions.',
     too_many_topics: 'You have 200 topics. Merge some to make room.',
+    team_question_limit: 'A team holds up to 10,000 questions.',
+    active_quiz_limit: 'You can have 100 active quizzes. Archive some first.',
     topic_name_taken: 'Another topic has this name. You can merge the two.',
   },
 };

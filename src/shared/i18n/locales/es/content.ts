@@ -214,6 +214,9 @@ export const content: typeof english = {
     too_few_questions: 'Un quiz activo necesita al menos 5 preguntas.',
     too_many_questions: 'Un quiz admite hasta 10 preguntas.',
     too_many_topics: 'Ya tienes 200 temas. Combina algunos para hacer espacio.',
+    team_question_limit: 'Un equipo admite hasta 10,000 preguntas.',
+    active_quiz_limit:
+      'Puedes tener 100 quizzes activos. Primero archiva algunos.',
     topic_name_taken: 'Otro tema ya tiene este nombre. Puedes combinarlos.',
   },
 };
