@@ -7,6 +7,7 @@ import {
   setOnline,
   waitForCachedText,
 } from '../../test/renderApp';
+import {sendSocketMessage} from '../../test/socket';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -56,6 +57,19 @@ test("the next user of a shared phone does not see the previous user's teams", a
 
   await screen.findByText('Ben Kim');
   expect(screen.queryByText('Harbor Grill')).toBeNull();
+});
+
+test('losing the team while a sheet is open leads to Team choice', async () => {
+  const app = await renderApp({route: {name: 'QuizEditor'}});
+  await pressButton('Pick questions');
+  await screen.findByText('No approved questions found');
+  app.server.override('GET /teams', () => ({items: []}));
+
+  await sendSocketMessage(app, {resources: ['team']});
+
+  expect(
+    await screen.findByText(/Create a team or enter an invite code/),
+  ).toBeOnTheScreen();
 });
 
 test('a refused team list is not requested in a loop', async () => {

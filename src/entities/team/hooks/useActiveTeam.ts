@@ -4,6 +4,8 @@ import type {Team} from '../model/types';
 
 interface TeamSelection {
   activeTeam: Team | null;
+  /** Equals `activeTeam`, and keeps its value when that becomes null. */
+  lastActiveTeam: Team | null;
   /** True when the user is no longer a member of the selected team. */
   hasLostAccess: boolean;
   selectTeam(teamId: string | null): void;
@@ -15,11 +17,14 @@ export function useTeamSelection(): TeamSelection {
   return useRequiredContext(TeamSelectionContext);
 }
 
-/** Returns the selected team, and throws when there is none. */
+/**
+ * Returns the selected team, and throws before any is selected. A closed team is
+ * still returned, because an open sheet unmounts one render after its screen.
+ */
 export function useActiveTeam(): Team {
-  const {activeTeam} = useTeamSelection();
-  if (!activeTeam) {
+  const {lastActiveTeam} = useTeamSelection();
+  if (!lastActiveTeam) {
     throw new Error('useActiveTeam requires a selected team');
   }
-  return activeTeam;
+  return lastActiveTeam;
 }

@@ -1,5 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useEffect, useMemo, type ReactNode} from 'react';
+import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {removeOtherTeams} from '../../../shared/api';
 import {useStoredValue} from '../../../shared/lib';
 import {Screen, Skeleton} from '../../../shared/ui';
@@ -14,10 +14,14 @@ export function TeamProvider({children}: {children: ReactNode}) {
   const [teamId, selectTeam] = useStoredValue<string>(cache, 'activeTeamId');
   const {data: teams, isLoading, isFetched} = useTeams();
   const activeTeam = teams?.find(team => team.id === teamId) ?? null;
+  const [lastActiveTeam, setLastActiveTeam] = useState(activeTeam);
+  if (activeTeam && activeTeam !== lastActiveTeam) {
+    setLastActiveTeam(activeTeam);
+  }
   const hasLostAccess = Boolean(teamId && teams && !activeTeam);
   const selection = useMemo(
-    () => ({activeTeam, hasLostAccess, selectTeam}),
-    [activeTeam, hasLostAccess, selectTeam],
+    () => ({activeTeam, lastActiveTeam, hasLostAccess, selectTeam}),
+    [activeTeam, lastActiveTeam, hasLostAccess, selectTeam],
   );
 
   useEffect(() => {
