@@ -72,9 +72,13 @@ export class TokenManager {
     return call(await this.getAccessToken()).catch(this.handleFailure);
   }
 
-  /** Refuses further calls and returns the last refresh token. */
-  async close(): Promise<string> {
+  /** Refuses further calls. */
+  close(): void {
     this.isClosed = true;
+  }
+
+  /** Waits for a running refresh, which replaces the refresh token. */
+  async getRefreshToken(): Promise<string> {
     await this.refreshMutex.waitForUnlock();
     return this.refreshToken;
   }

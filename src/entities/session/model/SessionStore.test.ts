@@ -75,20 +75,62 @@ test('signing out offline erases the refresh token', async () => {
   expect(services.secureStorage.items.size).toBe(0);
 });
 
-test('a refresh that ends during sign-out leaves no token behind', async () => {
-  const {sessionStore, server, services, api} = await startSession();
-  server.store.sessions.expireAccessTokens();
-  const releaseRefresh = server.hold('POST /auth/refresh');
-  const call = api.get('/me');
-  await waitFor(() =>
-    expect(server.getRequests('POST /auth/refresh')).toHaveLength(1),
-  );
+describe('while a refresh hangs', () => {
+  async function startHangingRefresh() {
+    const session = await startSession();
+    const {server, api} = session;
+    server.store.sessions.expireAccessTokens();
+    const releaseRefresh = server.hold('POST /auth/refresh');
+    const call = Promise.allSettled([api.get('/me')]);
+    await waitFor(() =>
+      expect(server.getRequests('POST /auth/refresh')).toHaveLength(1),
+    );
+    async function finishRefresh() {
+      releaseRefresh();
+      await call;
+    }
+    return {...session, finishRefresh};
+  }
 
-  const signOut = sessionStore.signOut();
-  releaseRefresh();
-  await Promise.allSettled([call, signOut]);
+  test('signing out does not wait for it', async () => {
+    const {sessionStore} = await startHangingRefresh();
 
-  expect(services.secureStorage.items.size).toBe(0);
+    await sessionStore.signOut();
+
+    expect(sessionStore.getState()?.user).toBeNull();
+  });
+
+  test('its response after sign-out leaves no token behind', async () => {
+    const {sessionStore, services, finishRefresh} = await startHangingRefresh();
+    await sessionStore.signOut();
+
+    await finishRefresh();
+
+    expect(services.secureStorage.items.size).toBe(0);
+  });
+
+  test('the token that it returns after sign-out is revoked', async () => {
+    const {sessionStore, server, finishRefresh} = await startHangingRefresh();
+    await sessionStore.signOut();
+
+    await finishRefresh();
+
+    await waitFor(() =>
+      expect(server.getRequests('POST /auth/logout')).toMatchObject([
+        {body: {refreshToken: 'refresh-2'}},
+      ]),
+    );
+  });
+
+  test("its response does not replace the next user's token", async () => {
+    const {services, signInAs, finishRefresh} = await startHangingRefresh();
+    await signInAs('ben@example.com');
+    const expected = services.secureStorage.items.get('refreshToken');
+
+    await finishRefresh();
+
+    expect(services.secureStorage.items.get('refreshToken')).toBe(expected);
+  });
 });
 
 test('a sign-out handler can still call the API', async () => {

@@ -77,14 +77,13 @@ export class SessionStore {
     this.open(session);
   };
 
-  /** Ends the session on the device, whether or not the server is reachable. */
+  /** Ends the session on the device without waiting for the network. */
   signOut = async () => {
-    const refreshToken = await this.close();
-    if (refreshToken) {
-      this.anonymousApi
-        .post('/auth/logout', {body: {refreshToken}})
-        // The token is already erased here, and it expires on the server.
-        .catch(() => {});
+    const tokens = this.session?.tokens;
+    await this.close();
+    if (tokens) {
+      // After a failure the token, already erased here, expires on the server.
+      this.revokeTokens(tokens).catch(() => {});
     }
   };
 
@@ -92,7 +91,7 @@ export class SessionStore {
     const {session, state, storages} = this;
     if (session && state) {
       await state.api.delete('/me');
-      await session.tokens.close();
+      session.tokens.close();
       await this.close();
       const prefix = buildUserStorageKey(session.userId, '');
       await removeByPrefix(storages.keyValueStorage, prefix);
@@ -109,10 +108,10 @@ export class SessionStore {
   private open(session: Partial<Schemas['Session']> & Credentials) {
     const {user, passwordRevoked} = session;
     const cache = new SessionCache(this.storages.keyValueStorage, user.id);
-    const tokens = new TokenManager({
+    const tokens: TokenManager = new TokenManager({
       accessToken: session.accessToken,
       refreshToken: session.refreshToken,
-      rotateTokens: refreshToken => this.rotateTokens(refreshToken),
+      rotateTokens: refreshToken => this.rotateTokens(tokens, refreshToken),
       onUnauthorized: () => this.close({hasExpired: true}),
     });
     const api = createApiClient(this.connection, tokens);
@@ -120,30 +119,36 @@ export class SessionStore {
     this.setState({user, api, cache, isPasswordRevoked: passwordRevoked});
   }
 
-  /** Returns the last refresh token of the session, if one was open. */
   private async close({hasExpired = false} = {}) {
     const {session, storages} = this;
     if (!session) {
-      return undefined;
+      return;
     }
     this.session = undefined;
     await Promise.allSettled(
       [...this.signOutHandlers].map(async handler => handler()),
     );
-    const refreshToken = await session.tokens.close();
+    session.tokens.close();
     await Promise.all([
       eraseCredentials(storages),
       session.cache.destroy(),
     ]).finally(() => this.showSignedOut(hasExpired));
-    return refreshToken;
   }
 
-  private async rotateTokens(refreshToken: string) {
+  private async revokeTokens(tokens: TokenManager) {
+    const refreshToken = await tokens.getRefreshToken();
+    await this.anonymousApi.post('/auth/logout', {body: {refreshToken}});
+  }
+
+  private async rotateTokens(tokens: TokenManager, refreshToken: string) {
     const session = await this.anonymousApi.post('/auth/refresh', {
       body: {refreshToken},
     });
-    await saveRefreshToken(this.storages, session.refreshToken);
-    await this.updateUser(session.user);
+    // The response can arrive after sign-out, or after the next user's sign-in.
+    if (this.session?.tokens === tokens) {
+      await saveRefreshToken(this.storages, session.refreshToken);
+      await this.updateUser(session.user);
+    }
     return session;
   }
 
