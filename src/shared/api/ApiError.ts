@@ -29,8 +29,15 @@ function parseErrorBody(bytes: ArrayBuffer): Schemas['ErrorBody'] | undefined {
   }
 }
 
-/** Converts an axios failure to an `ApiError` and passes other errors through. */
-export function toApiError(error: unknown): unknown {
+/**
+ * Converts an axios failure to an `ApiError` and passes other errors through.
+ * `hasTimeoutElapsed` identifies a timeout on Android, where React Native
+ * reports it as a network error.
+ */
+export function toApiError(
+  error: unknown,
+  hasTimeoutElapsed: boolean,
+): unknown {
   if (isCancel(error)) {
     return new ApiError('canceled');
   }
@@ -38,9 +45,8 @@ export function toApiError(error: unknown): unknown {
     return error;
   }
   if (!error.response) {
-    return new ApiError(
-      error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error',
-    );
+    const isTimeout = hasTimeoutElapsed || error.code === AxiosError.ETIMEDOUT;
+    return new ApiError(isTimeout ? 'timeout' : 'network_error');
   }
   const {status, data} = error.response;
   const body = data instanceof ArrayBuffer ? parseErrorBody(data) : data;

@@ -28,6 +28,7 @@ function createResponseError(status: number, data: unknown) {
 }
 
 afterEach(() => i18n.changeLanguage('en'));
+afterEach(() => jest.restoreAllMocks());
 
 test('path parameters are encoded', async () => {
   const {api, getConfig} = createRecordingClient();
@@ -52,6 +53,16 @@ test('a call times out after 15 seconds', async () => {
   await api.get('/me');
 
   expect(getConfig().timeout).toBe(15_000);
+});
+
+test('a network error after 15 seconds is a timeout, as Android reports one', async () => {
+  const {api, adapter} = createRecordingClient();
+  adapter.mockImplementation(async () => {
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 15_000);
+    throw new AxiosError('failed', AxiosError.ERR_NETWORK);
+  });
+
+  await expect(api.get('/me')).rejects.toMatchObject({code: 'timeout'});
 });
 
 test('an upload is multipart and has a longer timeout', async () => {

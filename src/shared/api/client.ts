@@ -62,10 +62,11 @@ export function createApiClient(
       'Accept-Language': getLanguage(),
       Authorization: accessToken && `Bearer ${accessToken}`,
     };
+    const timeoutAt = Date.now() + (config.timeout ?? Infinity);
     try {
       return (await http.request({...config, headers})).data;
     } catch (error) {
-      throw toApiError(error);
+      throw toApiError(error, Date.now() >= timeoutAt);
     }
   }
 
