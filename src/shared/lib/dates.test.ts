@@ -14,6 +14,10 @@ test('formatDate uses the given time zone', () => {
   expect(formatDate('2027-01-11T03:00:00Z', 'America/New_York')).toBe('Jan 10');
 });
 
+test("formatDate uses the device's time zone for a name that it lacks", () => {
+  expect(formatDate(NOW, 'America/Unknown')).toBe(formatDate(NOW));
+});
+
 test('formatWeekday follows the app language', async () => {
   await i18n.changeLanguage('es');
   expect(formatWeekday(NOW, 'UTC')).toBe('lunes');

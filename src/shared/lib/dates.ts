@@ -10,10 +10,18 @@ const LOCALES: Record<Language, string> = {en: 'en-US', es: 'es-US'};
 /** An RFC 3339 timestamp, epoch milliseconds or a Date. */
 type Instant = string | number | Date;
 
+/** An older phone lacks newer zone names, such as Europe/Kyiv, and uses its own zone. */
+function createFormatter(options: Intl.DateTimeFormatOptions) {
+  const locale = LOCALES[getLanguage()];
+  try {
+    return new Intl.DateTimeFormat(locale, options);
+  } catch {
+    return new Intl.DateTimeFormat(locale, {...options, timeZone: undefined});
+  }
+}
+
 function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions) {
-  return new Intl.DateTimeFormat(LOCALES[getLanguage()], options).format(
-    new Date(instant),
-  );
+  return createFormatter(options).format(new Date(instant));
 }
 
 /** Formats "Jan 11". `timeZone` defaults to the device's. */
