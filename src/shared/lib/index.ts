@@ -1,3 +1,4 @@
+export {getBackoffDelayMs} from './backoff';
 export {
   formatDate,
   formatFullDate,

@@ -1,8 +1,8 @@
 import type {Schemas} from '../../../shared/api';
+import {getBackoffDelayMs} from '../../../shared/lib';
 import type {Socket, SocketFactory} from '../../../shared/services';
 
-const FIRST_DELAY_MS = 500;
-const MAX_DELAY_MS = 30_000;
+const BACKOFF = {firstDelayMs: 500, maxDelayMs: 30_000};
 /** A connection that lasted this long resets the backoff. */
 const STABLE_DURATION_MS = 10_000;
 
@@ -14,12 +14,6 @@ interface Options {
   onMessage(message: Schemas['SocketMessage']): void;
 }
 
-/** The jitter keeps phones from reconnecting together after a server restart. */
-function getReconnectDelay(failureCount: number): number {
-  const delayMs = Math.min(FIRST_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
-  return delayMs * (0.5 + Math.random() / 2);
-}
-
 /** Keeps a socket open, reconnecting with backoff, until the returned function is called. */
 export function openConnection(options: Options): () => void {
   let socket: Socket | undefined;
@@ -29,7 +23,10 @@ export function openConnection(options: Options): () => void {
 
   function scheduleReconnect() {
     if (!isClosed) {
-      reconnectTimer = setTimeout(connect, getReconnectDelay(failureCount));
+      reconnectTimer = setTimeout(
+        connect,
+        getBackoffDelayMs(failureCount, BACKOFF),
+      );
       failureCount += 1;
     }
   }

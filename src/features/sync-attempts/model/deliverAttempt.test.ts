@@ -45,6 +45,14 @@ test.each([400, 403, 404, 422])('gives up after status %i', async status => {
   expect(await delivery).toEqual({status: 'refused', errorCode: 'failure'});
 });
 
+test("retries after a proxy's 404, which has no error code", async () => {
+  const {delivery} = startDelivery(new ApiError('unknown', 404));
+
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(await delivery).toEqual(accepted);
+});
+
 test('backs off exponentially during an outage', async () => {
   const {post, controller} = startDelivery(...outage);
 

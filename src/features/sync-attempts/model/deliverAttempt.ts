@@ -1,7 +1,10 @@
 import {focusManager} from '@tanstack/react-query';
 import type {Delivery, LocalAttempt} from '../../../entities/attempt';
 import type {ApiClient} from '../../../shared/api';
-import {getRetryDelayMs, isPermanentRefusal} from './retryPolicy';
+import {getBackoffDelayMs} from '../../../shared/lib';
+import {isPermanentRefusal} from './isPermanentRefusal';
+
+const BACKOFF = {firstDelayMs: 2_000, maxDelayMs: 300_000};
 
 /** Resolves after `delayMs`, or earlier when the app returns to the foreground or `signal` aborts. */
 function waitForRetry(delayMs: number, signal: AbortSignal): Promise<void> {
@@ -40,7 +43,7 @@ export async function deliverAttempt(
     startedAt,
     answers,
   };
-  for (let tryCount = 1; !signal.aborted; tryCount++) {
+  for (let retryCount = 0; !signal.aborted; retryCount++) {
     try {
       const result = await api.post('/attempts', {body, signal});
       return {status: 'accepted', result};
@@ -50,7 +53,7 @@ export async function deliverAttempt(
       }
     }
     if (!signal.aborted) {
-      await waitForRetry(getRetryDelayMs(tryCount), signal);
+      await waitForRetry(getBackoffDelayMs(retryCount, BACKOFF), signal);
     }
   }
   return undefined;
