@@ -16,14 +16,19 @@ export function SummaryCard({children, style}: Props) {
   return (
     <View style={[styles.card, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%">
+        {/* A native shape with a percentage size is not redrawn when the card grows. */}
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 1 1"
+          preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
               <Stop offset="0" stopColor={colors.gradientStart} />
               <Stop offset="1" stopColor={colors.gradientEnd} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          <Rect width={1} height={1} fill={`url(#${gradientId})`} />
         </Svg>
       </View>
       {children}

@@ -6,6 +6,7 @@ import {Icon, type IconName} from '../primitives/Icon';
 import {Text} from '../primitives/Text';
 import {Touchable} from '../primitives/Touchable';
 import {makeStyles, useTheme, type Tone} from '../theme';
+import {useVoiceOverAlert} from './useVoiceOverAlert';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-outline',
@@ -37,9 +38,13 @@ export function Banner({
   const styles = useStyles();
   const {colors} = useTheme();
   const {t} = useTranslation();
+  const isAlert = tone === 'error';
+  useVoiceOverAlert(
+    isAlert && typeof message === 'string' ? message : undefined,
+  );
   return (
     <Row
-      role={tone === 'error' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       testID={testID}
       gap="md"

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useVoiceOverAlert} from '../feedback/useVoiceOverAlert';
 import {Column, Row} from '../primitives/Box';
 import {Text} from '../primitives/Text';
 import {makeStyles} from '../theme';
@@ -14,6 +15,7 @@ interface Props {
 /** Puts a label above any form control, and its error or hint below. */
 export function FieldFrame({label, error, hint, counter, children}: Props) {
   const styles = useStyles();
+  useVoiceOverAlert(error);
   return (
     <Column gap="xs">
       {label ? (

@@ -77,6 +77,8 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
+          // iOS scrolls a multiline field above the keyboard only if it does not scroll itself.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           secureTextEntry={secureTextEntry && !isRevealed}
           style={[
             styles.input,

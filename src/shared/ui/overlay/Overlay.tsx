@@ -1,62 +1,19 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useContext, useEffect, useState, type ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Animated,
-  BackHandler,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   StyleSheet,
-  useAnimatedValue,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import {Portal} from 'react-native-paper';
 import {makeStyles} from '../theme';
 import {useOverlay} from './OverlayHost';
-
-const FADE_DURATION_MS = 180;
-
-/** Animates `opacity` to follow `visible`; `isMounted` outlasts the fade-out. */
-function useFade(visible: boolean) {
-  const opacity = useAnimatedValue(0);
-  const [wasVisible, setWasVisible] = useState(false);
-  if (visible && !wasVisible) {
-    setWasVisible(true);
-  }
-  useEffect(() => {
-    if (!wasVisible) {
-      return undefined;
-    }
-    const animation = Animated.timing(opacity, {
-      toValue: visible ? 1 : 0,
-      duration: FADE_DURATION_MS,
-      useNativeDriver: true,
-    });
-    animation.start(
-      ({finished}) => finished && !visible && setWasVisible(false),
-    );
-    return () => animation.stop();
-  }, [visible, wasVisible, opacity]);
-  return {opacity, isMounted: wasVisible};
-}
-
-function useAndroidBackButton(isEnabled: boolean, onPress: () => void) {
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onPress();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isEnabled, onPress]);
-}
+import {useAndroidBackButton} from './useAndroidBackButton';
+import {useFade} from './useFade';
 
 interface Props {
   visible: boolean;

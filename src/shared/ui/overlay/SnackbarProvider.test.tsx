@@ -1,4 +1,5 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {act, screen, userEvent} from '@testing-library/react-native';
+import {DeviceEventEmitter, StyleSheet} from 'react-native';
 import {renderUi} from '../../../../test/renderUi';
 import {Button} from '../controls/Button';
 import {useSnackbar} from './SnackbarProvider';
@@ -30,4 +31,19 @@ test('shows an error as a translated sentence', async () => {
   expect(
     await screen.findByText('This is no longer available.'),
   ).toBeOnTheScreen();
+});
+
+test('stays above the keyboard', async () => {
+  await renderUi(<Triggers onUndo={jest.fn()} />);
+  const endCoordinates = {height: 300};
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates}),
+  );
+
+  await userEvent.press(screen.getByText('Fail'));
+
+  const raisedViews = screen.container.queryAll(
+    ({props}) => StyleSheet.flatten(props.style)?.bottom === 372,
+  );
+  expect(raisedViews).toHaveLength(1);
 });

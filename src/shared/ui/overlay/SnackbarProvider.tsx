@@ -2,7 +2,9 @@ import {createContext, useMemo, useState, type ReactNode} from 'react';
 import {Snackbar} from 'react-native-paper';
 import {translateError} from '../../i18n';
 import {useRequiredContext} from '../../lib';
+import {useVoiceOverAlert} from '../feedback/useVoiceOverAlert';
 import {makeStyles} from '../theme';
+import {useKeyboardHeight} from './useKeyboardHeight';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
@@ -32,6 +34,9 @@ export function SnackbarProvider({children}: {children: ReactNode}) {
   const styles = useStyles();
   const [message, setMessage] = useState<Message>();
   const [isVisible, setIsVisible] = useState(false);
+  // Neither iOS nor edge-to-edge Android resizes the window for the keyboard.
+  const bottom = BOTTOM_OFFSET + useKeyboardHeight();
+  useVoiceOverAlert(isVisible ? message?.text : undefined);
 
   const controls = useMemo<SnackbarControls>(() => {
     function showMessage(text: string, action?: SnackbarAction) {
@@ -55,7 +60,7 @@ export function SnackbarProvider({children}: {children: ReactNode}) {
           onDismiss={() => setIsVisible(false)}
           duration={message.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
           action={message.action}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={{bottom}}
           style={[styles.snackbar, !message.action && styles.passive]}>
           {message.text}
         </Snackbar>
@@ -69,7 +74,6 @@ export function useSnackbar(): SnackbarControls {
 }
 
 const useStyles = makeStyles(({radii, spacing}) => ({
-  wrapper: {bottom: BOTTOM_OFFSET},
   snackbar: {marginHorizontal: spacing.lg, borderRadius: radii.control},
   passive: {pointerEvents: 'none'},
 }));
