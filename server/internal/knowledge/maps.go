@@ -2,13 +2,9 @@ package knowledge
 
 import (
 	"context"
-	"database/sql"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/collate"
-	"golang.org/x/text/language"
 	"gorm.io/gorm"
 
 	"truebite.app/server/internal/model"
@@ -60,13 +56,8 @@ func (s *Service) GetTeamMap(ctx context.Context, reader Reader) (Map, error) {
 	return loadMap(db, reader, staff, staffPartitionCount)
 }
 
-const topicsQuery = `
-SELECT t.*, (SELECT count(*) FROM questions WHERE topic_id = t.id AND status = 'approved') AS question_count
-FROM topics t
-WHERE t.team_id = ?`
-
 const cellsQuery = `
-SELECT s.membership_id, q.topic_id, count(*) AS asked_count, count(*) FILTER (WHERE s.streak >= @known_streak) AS known_count
+SELECT s.membership_id, q.topic_id, ` + progressColumns + `
 FROM question_states s
 JOIN questions q ON q.id = s.question_id
 WHERE s.membership_id = ANY(@members) AND q.team_id = @team AND q.status = 'approved'
@@ -77,12 +68,9 @@ func loadMap(db *gorm.DB, reader Reader, members []Member, partitionCount int) (
 	if err := db.Select("accuracy_goal").Take(&team, "id = ?", reader.TeamID).Error; err != nil {
 		return Map{}, fmt.Errorf("load goal of team %s: %w", reader.TeamID, err)
 	}
-	var topics []struct {
-		model.Topic
-		QuestionCount int
-	}
-	if err := db.Raw(topicsQuery, reader.TeamID).Scan(&topics).Error; err != nil {
-		return Map{}, fmt.Errorf("load topics of team %s: %w", reader.TeamID, err)
+	topics, err := loadTopics(db, reader)
+	if err != nil {
+		return Map{}, err
 	}
 	cells, err := loadCells(db, reader.TeamID, partitionMembers(members, partitionCount))
 	if err != nil {
@@ -91,15 +79,13 @@ func loadMap(db *gorm.DB, reader Reader, members []Member, partitionCount int) (
 
 	result := Map{AccuracyGoal: team.AccuracyGoal, Members: members}
 	for _, topic := range topics {
-		column := Topic{ID: topic.ID, Name: topic.LocalizeName(reader.Language), Cells: make([]Progress, len(members))}
+		column := Topic{ID: topic.ID, Name: topic.Name, Cells: make([]Progress, len(members))}
 		for index, member := range members {
 			column.Cells[index] = cells[cellKey{MembershipID: member.ID, TopicID: topic.ID}]
 			column.Cells[index].QuestionCount = topic.QuestionCount
 		}
 		result.Topics = append(result.Topics, column)
 	}
-	collator := collate.New(language.Make(string(reader.Language)))
-	slices.SortFunc(result.Topics, func(a, b Topic) int { return collator.CompareString(a.Name, b.Name) })
 	return result, nil
 }
 
@@ -114,13 +100,10 @@ func loadCells(db *gorm.DB, teamID uuid.UUID, partitions []model.IDList) (map[ce
 		Key cellKey `gorm:"embedded"`
 		Progress
 	}
-	rows, err := runAggregate[cell](db, cellsQuery, partitions, sql.Named("team", teamID), sql.Named("known_streak", model.KnownStreak))
-	if err != nil {
-		return nil, fmt.Errorf("load progress of team %s: %w", teamID, err)
-	}
+	rows, err := loadProgress[cell](db, teamID, cellsQuery, partitions)
 	cells := make(map[cellKey]Progress, len(rows))
 	for _, row := range rows {
 		cells[row.Key] = row.Progress
 	}
-	return cells, nil
+	return cells, err
 }

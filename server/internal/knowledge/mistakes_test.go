@@ -65,3 +65,11 @@ func TestMistakesArePaged(t *testing.T) {
 	assert.Equal(t, api.PageInfo{TotalCount: 3, NextOffset: 2}, f.getMistakes(f.ana, "/mistakes?limit=2").PageInfo)
 	assert.Len(t, f.getMistakes(f.ana, "/mistakes?limit=2&offset=2").Items, 1)
 }
+
+func TestMistakesPastTheLastPageAreEmpty(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.takeQuiz(f.ana, 3)
+
+	assert.Empty(t, f.getMistakes(f.ana, "/mistakes?offset=10").Items)
+}

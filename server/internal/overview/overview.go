@@ -86,11 +86,11 @@ func (s *Service) Get(ctx context.Context, reader knowledge.Reader) (Overview, e
 	if result.Trend, err = loadTrend(db, staff); err != nil {
 		return Overview{}, err
 	}
-	teamMap, err := s.knowledge.GetTeamMap(ctx, reader)
+	topics, err := s.knowledge.ListStaffProgress(ctx, reader)
 	if err != nil {
 		return Overview{}, err
 	}
-	result.SharedGaps = findSharedGaps(teamMap)
+	result.SharedGaps = findSharedGaps(topics, staff.team.AccuracyGoal)
 	result.Briefing, err = s.knowledge.ListMostMissed(ctx, reader, s.Clock.Now().Add(-briefingPeriod), briefingSize)
 	return result, err
 }
@@ -110,11 +110,11 @@ func loadTrend(db *gorm.DB, staff roster) ([]TrendPoint, error) {
 }
 
 // findSharedGaps returns the weakest topics first.
-func findSharedGaps(teamMap knowledge.Map) []SharedGap {
+func findSharedGaps(topics []knowledge.TopicProgress, accuracyGoal int) []SharedGap {
 	var gaps []SharedGap
-	for _, topic := range teamMap.Topics {
-		if progress := topic.SumProgress(); progress.ComputeState(teamMap.AccuracyGoal) == knowledge.Learning {
-			gaps = append(gaps, SharedGap{TopicID: topic.ID, Name: topic.Name, PercentKnown: *progress.ComputePercentKnown()})
+	for _, topic := range topics {
+		if topic.ComputeState(accuracyGoal) == knowledge.Learning {
+			gaps = append(gaps, SharedGap{TopicID: topic.ID, Name: topic.Name, PercentKnown: *topic.ComputePercentKnown()})
 		}
 	}
 	slices.SortStableFunc(gaps, func(a, b SharedGap) int { return cmp.Compare(a.PercentKnown, b.PercentKnown) })

@@ -37,6 +37,7 @@ type Member struct {
 
 // roster is the active staff in the open cycle, in leaderboard order.
 type roster struct {
+	team    model.Team
 	cycle   model.Cycle
 	members []Member
 	// dayStart is the last midnight in the team's timezone.
@@ -52,7 +53,11 @@ func (s *Service) loadRoster(db *gorm.DB, teamID uuid.UUID) (roster, error) {
 	if err != nil {
 		return roster{}, err
 	}
-	dayStart, err := s.loadDayStart(db, teamID)
+	var team model.Team
+	if err := db.Take(&team, "id = ?", teamID).Error; err != nil {
+		return roster{}, fmt.Errorf("load team %s: %w", teamID, err)
+	}
+	dayStart, err := s.computeDayStart(team)
 	if err != nil {
 		return roster{}, err
 	}
@@ -62,7 +67,7 @@ func (s *Service) loadRoster(db *gorm.DB, teamID uuid.UUID) (roster, error) {
 		return roster{}, fmt.Errorf("load reminded members of team %s: %w", teamID, err)
 	}
 
-	result := roster{cycle: cycle, dayStart: dayStart}
+	result := roster{team: team, cycle: cycle, dayStart: dayStart}
 	for _, entry := range entries {
 		if !entry.IsFormer {
 			result.members = append(result.members, Member{
@@ -73,11 +78,7 @@ func (s *Service) loadRoster(db *gorm.DB, teamID uuid.UUID) (roster, error) {
 	return result, nil
 }
 
-func (s *Service) loadDayStart(db *gorm.DB, teamID uuid.UUID) (time.Time, error) {
-	var team model.Team
-	if err := db.Select("timezone").Take(&team, "id = ?", teamID).Error; err != nil {
-		return time.Time{}, fmt.Errorf("load timezone of team %s: %w", teamID, err)
-	}
+func (s *Service) computeDayStart(team model.Team) (time.Time, error) {
 	location, err := time.LoadLocation(team.Timezone)
 	if err != nil {
 		return time.Time{}, err
