@@ -86,4 +86,7 @@ CREATE TABLE question_reports (
     created_at    timestamptz NOT NULL
 );
 CREATE INDEX question_reports_team_index ON question_reports (team_id, status);
+-- Deleting a team checks both foreign keys for each of its questions and members.
+CREATE INDEX question_reports_question_index ON question_reports (question_id);
+CREATE INDEX question_reports_membership_index ON question_reports (membership_id);
 CREATE UNIQUE INDEX question_reports_open_index ON question_reports (question_id, membership_id) WHERE status = 'open';

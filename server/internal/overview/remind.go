@@ -17,9 +17,13 @@ import (
 )
 
 // The condition is rechecked under the row lock, so concurrent requests remind a member once.
+// The rows are locked in id order, as attempt.ResetStreaks locks them.
 const markRemindedStatement = `
 UPDATE memberships SET last_reminded_at = ?
-WHERE team_id = ? AND id = ANY(?) AND (last_reminded_at IS NULL OR last_reminded_at < ?)
+WHERE id = ANY(ARRAY(
+    SELECT id FROM memberships
+    WHERE team_id = ? AND id = ANY(?) AND (last_reminded_at IS NULL OR last_reminded_at < ?)
+    ORDER BY id FOR NO KEY UPDATE))
 RETURNING user_id`
 
 // Remind notifies the staff who are behind and were not reminded on the current day in the
