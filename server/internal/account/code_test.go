@@ -51,6 +51,14 @@ func TestAccountWithoutAPasswordCanSetOne(t *testing.T) {
 	f.logIn(email, "another password").RequireOK()
 }
 
+func TestCodeIsNotStoredAsText(t *testing.T) {
+	f := setUp(t)
+
+	code := f.requestCode()
+
+	require.Zero(t, f.CountRows("email_codes", "position(convert_to(?, 'UTF8') IN code_hash) > 0", code))
+}
+
 func TestCodeIsSingleUse(t *testing.T) {
 	f := setUp(t)
 	code := f.requestCode()
