@@ -64,8 +64,8 @@ func (r *router) authorize(ctx context.Context, request huma.Context, spec route
 }
 
 func (r *router) requirePro(ctx context.Context, teamID uuid.UUID) error {
-	isPro, err := r.services.Teams.IsPro(ctx, teamID)
-	if err == nil && !isPro {
+	entitlement, err := r.services.Billing.GetEntitlement(ctx, teamID)
+	if err == nil && !entitlement.Pro {
 		return apperror.ErrProRequired
 	}
 	return err

@@ -75,16 +75,16 @@ func (r *router) getAssistantStatus(ctx context.Context, c caller, _ *noInput) (
 
 func (r *router) listAssistantMessages(ctx context.Context, c caller, input *listAssistantMessagesInput) (AssistantMessagePage, error) {
 	page, err := r.services.Assistant.ListMessages(ctx, c.TeamID, c.UserID, input.Cursor)
-	items := mapSlice(page.Items, func(message model.AssistantMessage) AssistantMessage { return newAssistantMessage(message, c.Language) })
+	items := mapSlice(page.Items, func(message model.AssistantMessage) AssistantMessage { return toAssistantMessage(message, c.Language) })
 	return AssistantMessagePage{Items: items, NextCursor: page.NextCursor}, err
 }
 
 func (r *router) askAssistant(ctx context.Context, c caller, input *bodyInput[AskAssistantRequest]) (AssistantMessage, error) {
 	message, err := r.services.Assistant.AskQuestion(ctx, c.Membership, input.Body.Question)
-	return newAssistantMessage(message, c.Language), err
+	return toAssistantMessage(message, c.Language), err
 }
 
-func newAssistantMessage(message model.AssistantMessage, language model.Language) AssistantMessage {
+func toAssistantMessage(message model.AssistantMessage, language model.Language) AssistantMessage {
 	result := AssistantMessage{
 		ID: message.ID, Question: message.Question, Answer: assistant.FormatReply(message, language), CreatedAt: message.CreatedAt,
 	}

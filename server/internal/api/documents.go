@@ -64,7 +64,7 @@ func (r *router) registerDocumentRoutes() {
 
 func (r *router) listDocuments(ctx context.Context, c caller, _ *noInput) (DocumentList, error) {
 	summaries, err := r.services.Documents.List(ctx, c.TeamID)
-	return DocumentList{Items: mapSlice(summaries, newDocument), CanGenerate: r.services.Documents.CanGenerate()}, err
+	return DocumentList{Items: mapSlice(summaries, toDocument), CanGenerate: r.services.Documents.CanGenerate()}, err
 }
 
 func (r *router) uploadDocument(ctx context.Context, c caller, input *uploadDocumentInput) (Document, error) {
@@ -117,10 +117,10 @@ func (r *router) keepDocument(ctx context.Context, c caller, input *documentInpu
 
 func (r *router) getDocument(ctx context.Context, c caller, documentID uuid.UUID) (Document, error) {
 	summary, err := r.services.Documents.Get(ctx, c.TeamID, documentID)
-	return newDocument(summary), err
+	return toDocument(summary), err
 }
 
-func newDocument(summary document.Summary) Document {
+func toDocument(summary document.Summary) Document {
 	return Document{
 		ID: summary.ID, FileName: summary.FileName, SizeBytes: summary.SizeBytes, Mime: summary.Mime,
 		Status: summary.Status, FailureReason: summary.FailureReason,

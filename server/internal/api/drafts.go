@@ -43,10 +43,10 @@ type listDraftsInput struct {
 
 func (r *router) listDrafts(ctx context.Context, c caller, input *listDraftsInput) (DraftList, error) {
 	drafts, err := r.services.Documents.ListDrafts(ctx, c.TeamID, input.DocumentID)
-	return DraftList{Items: mapSlice(drafts, newDraft)}, err
+	return DraftList{Items: mapSlice(drafts, toDraft)}, err
 }
 
-func newDraft(draft document.Draft) Draft {
+func toDraft(draft document.Draft) Draft {
 	result := Draft{
 		ID: draft.ID, Statement: draft.Statement, Answer: draft.Answer, Explanation: draft.Explanation,
 		TopicName: draft.TopicName, Language: draft.Language, NeedsReview: draft.NeedsReview,

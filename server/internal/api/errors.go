@@ -75,7 +75,7 @@ func classifyError(err error) *apperror.Error {
 // mapError turns a service error into a response. The cause of an unexpected one is only logged.
 func (r *router) mapError(operationID string, err error) *ErrorBody {
 	expected := classifyError(err)
-	if expected == nil || expected == errUnavailable { //nolint:errorlint // Compares identity; nothing is wrapped.
+	if expected == nil || errors.Is(expected, errUnavailable) {
 		r.logger.Error("request failed", "operation", operationID, "error", err)
 	}
 	if expected == nil {

@@ -54,14 +54,14 @@ func (r *router) registerGapRoutes() {
 
 func (r *router) listGaps(ctx context.Context, c caller, input *listGapsInput) (GapPage, error) {
 	page, err := r.services.Assistant.ListGaps(ctx, c.TeamID, input.Status, input.Cursor)
-	return GapPage{Items: mapSlice(page.Items, newGap), NextCursor: page.NextCursor}, err
+	return GapPage{Items: mapSlice(page.Items, toGap), NextCursor: page.NextCursor}, err
 }
 
 func (r *router) resolveGap(ctx context.Context, c caller, input *resolveGapInput) error {
 	return r.services.Assistant.ResolveGap(ctx, c.TeamID, input.GapID, input.Body.DocumentID)
 }
 
-func newGap(report model.GapReport) Gap {
+func toGap(report model.GapReport) Gap {
 	gap := Gap{
 		ID: report.ID, Question: report.Question, Status: report.Status, Reason: report.Reason,
 		AskCount: report.AskCount, LastAskedAt: report.LastAskedAt,

@@ -96,34 +96,34 @@ func (r *router) registerKnowledgeMapRoutes() {
 	register(r, route{ID: "getTeamMap", Pattern: "GET /teams/{teamId}/team-map", Summary: "Get the team map", Access: accessAdmin}, r.getTeamMap)
 }
 
-func (c caller) buildReader() knowledge.Reader {
+func (c caller) toReader() knowledge.Reader {
 	return knowledge.Reader{Membership: c.Membership, Language: c.Language}
 }
 
 func (r *router) getKnowledgeMap(ctx context.Context, c caller, input *SubjectInput) (KnowledgeMap, error) {
-	memberMap, err := r.services.Knowledge.GetMemberMap(ctx, c.buildReader(), input.MemberID)
+	memberMap, err := r.services.Knowledge.GetMemberMap(ctx, c.toReader(), input.MemberID)
 	var total knowledge.Progress
 	for _, topic := range memberMap.Topics {
 		total = total.Add(topic.SumProgress())
 	}
 	return KnowledgeMap{
-		Total:  buildKnowledgeProgress(total, memberMap.AccuracyGoal),
-		Topics: mapSlice(memberMap.Topics, func(topic knowledge.Topic) TopicKnowledge { return buildTopicKnowledge(topic, memberMap.AccuracyGoal) }),
+		Total:  toKnowledgeProgress(total, memberMap.AccuracyGoal),
+		Topics: mapSlice(memberMap.Topics, func(topic knowledge.Topic) TopicKnowledge { return toTopicKnowledge(topic, memberMap.AccuracyGoal) }),
 	}, err
 }
 
 func (r *router) listTopicQuestions(ctx context.Context, c caller, input *topicQuestionsInput) (TopicQuestionPage, error) {
-	page, err := r.services.Knowledge.ListTopicQuestions(ctx, c.buildReader(), input.MemberID, input.TopicID, content.PageRange(input.PageQuery))
+	page, err := r.services.Knowledge.ListTopicQuestions(ctx, c.toReader(), input.MemberID, input.TopicID, content.PageRange(input.PageQuery))
 	return TopicQuestionPage{
 		MemberName: page.Member.DisplayName,
-		Topic:      buildTopicKnowledge(page.Topic, page.AccuracyGoal),
+		Topic:      toTopicKnowledge(page.Topic, page.AccuracyGoal),
 		Items:      mapSlice(page.Items, func(question knowledge.Question) QuestionKnowledge { return QuestionKnowledge(question) }),
-		PageInfo:   buildPageInfo(input.PageQuery, page.Page),
+		PageInfo:   toPageInfo(input.PageQuery, page.Page),
 	}, err
 }
 
 func (r *router) getTeamMap(ctx context.Context, c caller, _ *noInput) (TeamMap, error) {
-	teamMap, err := r.services.Knowledge.GetTeamMap(ctx, c.buildReader())
+	teamMap, err := r.services.Knowledge.GetTeamMap(ctx, c.toReader())
 	goal := teamMap.AccuracyGoal
 	topics := mapSlice(teamMap.Topics, func(topic knowledge.Topic) TeamMapTopic {
 		progress := topic.SumProgress()
@@ -139,11 +139,11 @@ func (r *router) getTeamMap(ctx context.Context, c caller, _ *noInput) (TeamMap,
 	return TeamMap{AccuracyGoal: goal, Topics: topics, Members: members}, err
 }
 
-func buildTopicKnowledge(topic knowledge.Topic, goal int) TopicKnowledge {
-	return TopicKnowledge{ID: topic.ID, Name: topic.Name, Progress: buildKnowledgeProgress(topic.SumProgress(), goal)}
+func toTopicKnowledge(topic knowledge.Topic, goal int) TopicKnowledge {
+	return TopicKnowledge{ID: topic.ID, Name: topic.Name, Progress: toKnowledgeProgress(topic.SumProgress(), goal)}
 }
 
-func buildKnowledgeProgress(progress knowledge.Progress, goal int) KnowledgeProgress {
+func toKnowledgeProgress(progress knowledge.Progress, goal int) KnowledgeProgress {
 	return KnowledgeProgress{
 		QuestionCount: progress.QuestionCount,
 		KnownCount:    progress.KnownCount,

@@ -47,7 +47,7 @@ func (r *router) getMemberHistory(ctx context.Context, c caller, input *memberHi
 	result := MemberHistory{
 		DisplayName: history.DisplayName,
 		JoinedAt:    history.JoinedAt,
-		Cycles:      mapSlice(history.Cycles, buildHistoryCycle),
+		Cycles:      mapSlice(history.Cycles, toHistoryCycle),
 		Attempts: mapSlice(history.Attempts, func(attempt overview.Attempt) HistoryAttempt {
 			return HistoryAttempt{
 				ID: attempt.ID, QuizTitle: attempt.Quiz.LocalizeTitle(c.Language), Kind: attempt.Kind, CorrectCount: attempt.CorrectCount,
@@ -56,14 +56,14 @@ func (r *router) getMemberHistory(ctx context.Context, c caller, input *memberHi
 		}),
 	}
 	if history.Current != nil {
-		result.Current = new(buildOverviewMember(*history.Current))
+		result.Current = new(toOverviewMember(*history.Current))
 	}
 	return result, err
 }
 
-func buildHistoryCycle(result overview.CycleResult) HistoryCycle {
+func toHistoryCycle(result overview.CycleResult) HistoryCycle {
 	return HistoryCycle{
-		MemberResult: buildMemberResult(result.Standing, leaderboard.ComputeRequiredCount(result.Cycle), *result.FinalStatus, result.FinalRank),
+		MemberResult: toMemberResult(result.Standing, leaderboard.ComputeRequiredCount(result.Cycle), *result.FinalStatus, result.FinalRank),
 		StartsAt:     result.Cycle.StartsAt, EndsAt: result.Cycle.EndsAt,
 	}
 }

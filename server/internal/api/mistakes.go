@@ -37,15 +37,15 @@ func (r *router) registerMistakeRoutes() {
 }
 
 func (r *router) listMistakes(ctx context.Context, c caller, input *memberMistakesInput) (MistakePage, error) {
-	page, err := r.services.Knowledge.ListMemberMistakes(ctx, c.buildReader(), input.MemberID, content.PageRange(input.PageQuery))
-	return MistakePage{Items: buildMistakes(page.Items), PageInfo: buildPageInfo(input.PageQuery, page)}, err
+	page, err := r.services.Knowledge.ListMemberMistakes(ctx, c.toReader(), input.MemberID, content.PageRange(input.PageQuery))
+	return MistakePage{Items: toMistakes(page.Items), PageInfo: toPageInfo(input.PageQuery, page)}, err
 }
 
 func (r *router) listTeamMistakes(ctx context.Context, c caller, input *PageQuery) (MistakePage, error) {
-	page, err := r.services.Knowledge.ListTeamMistakes(ctx, c.buildReader(), content.PageRange(*input))
-	return MistakePage{Items: buildMistakes(page.Items), PageInfo: buildPageInfo(*input, page)}, err
+	page, err := r.services.Knowledge.ListTeamMistakes(ctx, c.toReader(), content.PageRange(*input))
+	return MistakePage{Items: toMistakes(page.Items), PageInfo: toPageInfo(*input, page)}, err
 }
 
-func buildMistakes(mistakes []knowledge.Mistake) []Mistake {
+func toMistakes(mistakes []knowledge.Mistake) []Mistake {
 	return mapSlice(mistakes, func(mistake knowledge.Mistake) Mistake { return Mistake(mistake) })
 }

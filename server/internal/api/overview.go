@@ -85,7 +85,7 @@ func (r *router) registerOverviewRoutes() {
 }
 
 func (r *router) getOverview(ctx context.Context, c caller, _ *noInput) (Overview, error) {
-	result, err := r.services.Overview.Get(ctx, c.buildReader())
+	result, err := r.services.Overview.Get(ctx, c.toReader())
 	return Overview{
 		CycleLength:   result.Cycle.CycleLength,
 		EndsAt:        result.Cycle.EndsAt,
@@ -95,12 +95,12 @@ func (r *router) getOverview(ctx context.Context, c caller, _ *noInput) (Overvie
 			HasQuestions: result.HasQuestions, HasActiveQuiz: result.HasActiveQuiz,
 			HasStaff: len(result.Members) > 0, HasAttempt: result.HasAttempt,
 		},
-		Members:         mapSlice(result.Members, buildOverviewMember),
+		Members:         mapSlice(result.Members, toOverviewMember),
 		SharedGaps:      mapSlice(result.SharedGaps, func(gap overview.SharedGap) SharedGap { return SharedGap(gap) }),
 		OpenGapCount:    result.OpenGapCount,
 		OpenReportCount: result.OpenReportCount,
 		Trend:           mapSlice(result.Trend, func(point overview.TrendPoint) TrendPoint { return TrendPoint(point) }),
-		Briefing:        buildMistakes(result.Briefing),
+		Briefing:        toMistakes(result.Briefing),
 	}, err
 }
 
@@ -109,15 +109,15 @@ func (r *router) remindMembers(ctx context.Context, c caller, input *bodyInput[R
 	return RemindResult{RemindedCount: remindedCount}, err
 }
 
-func buildOverviewMember(member overview.Member) OverviewMember {
+func toOverviewMember(member overview.Member) OverviewMember {
 	return OverviewMember{
-		MemberResult: buildMemberResult(member.Standing, member.RequiredCount, member.Status, member.Rank),
+		MemberResult: toMemberResult(member.Standing, member.RequiredCount, member.Status, member.Rank),
 		ID:           *member.MembershipID, DisplayName: member.DisplayName,
 		IsBehind: member.NeedsProgress(), WasRemindedToday: member.WasRemindedToday,
 	}
 }
 
-func buildMemberResult(standing model.Standing, requiredCount int, status model.MemberStatus, rank *int) MemberResult {
+func toMemberResult(standing model.Standing, requiredCount int, status model.MemberStatus, rank *int) MemberResult {
 	return MemberResult{
 		Status: status, Rank: rank, QuizCount: standing.QuizCount, RequiredCount: requiredCount,
 		CorrectCount: standing.CorrectCount, AnswerCount: standing.AnswerCount,

@@ -14,7 +14,7 @@ type PageInfo struct {
 	NextOffset int `json:"nextOffset,omitempty" doc:"Absent on the last page."`
 }
 
-func buildPageInfo[Item any](query PageQuery, page content.Page[Item]) PageInfo {
+func toPageInfo[Item any](query PageQuery, page content.Page[Item]) PageInfo {
 	info := PageInfo{TotalCount: page.TotalCount}
 	if nextOffset := query.Offset + query.Limit; nextOffset < page.TotalCount {
 		info.NextOffset = nextOffset

@@ -47,7 +47,7 @@ func (r *router) reportQuestion(ctx context.Context, c caller, input *questionBo
 
 func (r *router) listQuestionReports(ctx context.Context, c caller, query *PageQuery) (QuestionReportPage, error) {
 	page, err := r.services.Content.ListReports(ctx, c.TeamID, content.PageRange(*query))
-	return QuestionReportPage{Items: mapSlice(page.Items, toQuestionReport), PageInfo: buildPageInfo(*query, page)}, err
+	return QuestionReportPage{Items: mapSlice(page.Items, toQuestionReport), PageInfo: toPageInfo(*query, page)}, err
 }
 
 func (r *router) dismissQuestionReport(ctx context.Context, c caller, input *dismissReportInput) error {

@@ -80,7 +80,7 @@ func (r *router) listQuestions(ctx context.Context, c caller, input *listQuestio
 		IDs:              input.IDs,
 	}
 	page, err := r.services.Content.ListQuestions(ctx, c.TeamID, filter, content.PageRange(input.PageQuery))
-	return QuestionPage{Items: mapSlice(page.Items, toQuestion), PageInfo: buildPageInfo(input.PageQuery, page)}, err
+	return QuestionPage{Items: mapSlice(page.Items, toQuestion), PageInfo: toPageInfo(input.PageQuery, page)}, err
 }
 
 func (r *router) createQuestion(ctx context.Context, c caller, input *bodyInput[QuestionRequest]) (Question, error) {

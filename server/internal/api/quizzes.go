@@ -53,7 +53,7 @@ func (r *router) registerQuizRoutes() {
 
 func (r *router) listQuizzes(ctx context.Context, c caller, query *PageQuery) (QuizPage, error) {
 	page, err := r.services.Content.ListQuizzes(ctx, c.TeamID, content.PageRange(*query))
-	return QuizPage{Items: mapSlice(page.Items, toQuiz), PageInfo: buildPageInfo(*query, page)}, err
+	return QuizPage{Items: mapSlice(page.Items, toQuiz), PageInfo: toPageInfo(*query, page)}, err
 }
 
 func (r *router) createQuiz(ctx context.Context, c caller, input *bodyInput[QuizRequest]) (Quiz, error) {

@@ -83,13 +83,13 @@ func prepareChanges(tx *gorm.DB, scope scope, submission Submission, receivedAt 
 
 	var standing model.Standing
 	if attempt.Kind == model.AttemptCounted {
-		previous, rivals, err := loadStandings(tx, scope)
+		previous, others, err := loadStandings(tx, scope)
 		if err != nil {
 			return changeSet{}, err
 		}
 		standing = addAttempt(previous, attempt)
-		attempt.RankBefore = computeRank(scope.Cycle, previous, rivals)
-		attempt.RankAfter = computeRank(scope.Cycle, standing, rivals)
+		attempt.RankBefore = computeRank(scope.Cycle, previous, others)
+		attempt.RankAfter = computeRank(scope.Cycle, standing, others)
 	}
 	states, err := computeStates(tx, scope.MembershipID, questions, records)
 	return changeSet{attempt: attempt, records: records, states: states, standing: standing}, err

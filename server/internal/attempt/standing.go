@@ -20,7 +20,7 @@ WHERE s.cycle_id = (SELECT CAST(? AS uuid)) AND m.team_id = (SELECT CAST(? AS uu
 
 // loadStandings returns the member's standing, which is empty before
 // their first counted attempt, and those of the other active staff.
-func loadStandings(tx *gorm.DB, scope scope) (own model.Standing, rivals []model.Standing, err error) {
+func loadStandings(tx *gorm.DB, scope scope) (own model.Standing, others []model.Standing, err error) {
 	var standings []model.Standing
 	if err := tx.Raw(standingsQuery, scope.Cycle.ID, scope.Cycle.TeamID).Scan(&standings).Error; err != nil {
 		return model.Standing{}, nil, fmt.Errorf("load standings of cycle %s: %w", scope.Cycle.ID, err)
@@ -45,14 +45,14 @@ func addAttempt(standing model.Standing, attempt model.Attempt) model.Standing {
 	return standing
 }
 
-// computeRank returns the rank of standing among rivals, or nil when it is unranked.
-func computeRank(cycle model.Cycle, standing model.Standing, rivals []model.Standing) *int {
+// computeRank returns the rank of standing among others, or nil when it is unranked.
+func computeRank(cycle model.Cycle, standing model.Standing, others []model.Standing) *int {
 	if !leaderboard.IsComplete(cycle, standing) {
 		return nil
 	}
 	rank := 1
-	for _, rival := range rivals {
-		if leaderboard.IsComplete(cycle, rival) && leaderboard.CompareStandings(rival, standing) < 0 {
+	for _, other := range others {
+		if leaderboard.IsComplete(cycle, other) && leaderboard.CompareStandings(other, standing) < 0 {
 			rank++
 		}
 	}

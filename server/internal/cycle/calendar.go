@@ -1,7 +1,6 @@
 package cycle
 
 import (
-	"fmt"
 	"time"
 
 	"truebite.app/server/internal/model"
@@ -21,9 +20,9 @@ type calendar struct {
 }
 
 func loadCalendar(team model.Team) (calendar, error) {
-	location, err := time.LoadLocation(team.Timezone)
+	location, err := team.LoadLocation()
 	if err != nil {
-		return calendar{}, fmt.Errorf("load timezone of team %s: %w", team.ID, err)
+		return calendar{}, err
 	}
 	return calendar{length: team.CycleLength, location: location, weekday: team.BoundaryWeekday, hour: team.BoundaryHour}, nil
 }

@@ -18,7 +18,7 @@ var (
 
 // Generate queues the drafting of questions. A request made while one is running joins it.
 func (s *Service) Generate(ctx context.Context, teamID, documentID uuid.UUID) error {
-	return s.update(ctx, teamID, documentID, func(tx *gorm.DB, document *model.Document) error {
+	return s.updateDocument(ctx, teamID, documentID, func(tx *gorm.DB, document *model.Document) error {
 		switch {
 		case document.Status != model.DocumentReady:
 			return errNotReady
@@ -32,7 +32,7 @@ func (s *Service) Generate(ctx context.Context, teamID, documentID uuid.UUID) er
 
 // Retry repeats the step that failed.
 func (s *Service) Retry(ctx context.Context, teamID, documentID uuid.UUID) error {
-	return s.update(ctx, teamID, documentID, func(tx *gorm.DB, document *model.Document) error {
+	return s.updateDocument(ctx, teamID, documentID, func(tx *gorm.DB, document *model.Document) error {
 		switch {
 		case document.Status != model.DocumentFailed:
 			return errNotFailed
@@ -46,7 +46,7 @@ func (s *Service) Retry(ctx context.Context, teamID, documentID uuid.UUID) error
 
 // Keep returns a document whose generation failed to ready, without questions.
 func (s *Service) Keep(ctx context.Context, teamID, documentID uuid.UUID) error {
-	return s.update(ctx, teamID, documentID, func(_ *gorm.DB, document *model.Document) error {
+	return s.updateDocument(ctx, teamID, documentID, func(_ *gorm.DB, document *model.Document) error {
 		if !hasFailedGeneration(*document) {
 			return errNotFailedGeneration
 		}

@@ -58,7 +58,7 @@ func (s *Service) Upload(ctx context.Context, teamID, userID uuid.UUID, file Fil
 
 // Replace swaps a document's file. The old text stops answering at once.
 func (s *Service) Replace(ctx context.Context, teamID, userID, documentID uuid.UUID, file File) error {
-	return s.update(ctx, teamID, documentID, func(tx *gorm.DB, document *model.Document) error {
+	return s.updateDocument(ctx, teamID, documentID, func(tx *gorm.DB, document *model.Document) error {
 		*document = model.Document{
 			ID: documentID, TeamID: teamID, JobNumber: document.JobNumber, UploadedBy: &userID, CreatedAt: s.Clock.Now(),
 		}

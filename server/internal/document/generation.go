@@ -61,7 +61,7 @@ func (s *Service) generateDrafts(ctx context.Context, target jobTarget, document
 	draftingCtx, cancel := context.WithTimeout(ctx, draftingTimeout)
 	defer cancel()
 	batch := draftBatch{db: s.DB.WithContext(draftingCtx), textModel: s.textModel, document: document}
-	if err := batch.fill(draftingCtx); err != nil {
+	if err := batch.collectDrafts(draftingCtx); err != nil {
 		if ctx.Err() != nil {
 			// The server is stopping, so the job runs again later.
 			return errors.Join(err, ctx.Err())

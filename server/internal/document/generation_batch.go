@@ -29,9 +29,9 @@ type draftBatch struct {
 	drafts   []verifiedDraft
 }
 
-// fill asks the model for drafts until the batch is full or the passages run out.
+// collectDrafts asks the model for drafts until the batch is full or the passages run out.
 // The drafts of earlier rounds are kept when it returns an error.
-func (b *draftBatch) fill(ctx context.Context) error {
+func (b *draftBatch) collectDrafts(ctx context.Context) error {
 	if err := b.db.Model(&model.Topic{}).Where("team_id = ?", b.document.TeamID).Order("created_at").Pluck("name", &b.topics).Error; err != nil {
 		return fmt.Errorf("list topics: %w", err)
 	}

@@ -54,7 +54,7 @@ func (s *Service) runJob(ctx context.Context, target jobTarget, work func(model.
 
 // finishJob applies a job's result exactly once, and only if the job is still the document's latest.
 func (s *Service) finishJob(ctx context.Context, target jobTarget, apply func(*gorm.DB, *model.Document) error) error {
-	return s.update(ctx, target.TeamID, target.DocumentID, func(tx *gorm.DB, document *model.Document) error {
+	return s.updateDocument(ctx, target.TeamID, target.DocumentID, func(tx *gorm.DB, document *model.Document) error {
 		if document.JobNumber != target.JobNumber {
 			return errJobSuperseded
 		}

@@ -78,8 +78,8 @@ func (s *Service) selectSummaries(ctx context.Context, teamID uuid.UUID) *gorm.D
 		Group("documents.id")
 }
 
-// update locks a document, applies change and saves the result.
-func (s *Service) update(ctx context.Context, teamID, documentID uuid.UUID, change func(*gorm.DB, *model.Document) error) error {
+// updateDocument locks a document, applies change and saves the result.
+func (s *Service) updateDocument(ctx context.Context, teamID, documentID uuid.UUID, change func(*gorm.DB, *model.Document) error) error {
 	return database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
 		document, err := lockDocument(tx, teamID, documentID)
 		if err != nil {

@@ -1,6 +1,7 @@
 package model
 
 import (
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -32,6 +33,15 @@ type Team struct {
 	ActivePerCycle   int
 	RestInterval     *int
 	CreatedAt        time.Time
+}
+
+// LoadLocation returns the location of the team's timezone.
+func (t Team) LoadLocation() (*time.Location, error) {
+	location, err := time.LoadLocation(t.Timezone)
+	if err != nil {
+		return nil, fmt.Errorf("load timezone of team %s: %w", t.ID, err)
+	}
+	return location, nil
 }
 
 // Role is a member's role in one team.

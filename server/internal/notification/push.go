@@ -3,7 +3,6 @@ package notification
 import (
 	"context"
 	"errors"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -42,9 +41,9 @@ func getPushTime(kind model.NotificationKind, now time.Time) time.Time {
 }
 
 func (s *Service) enqueuePush(tx *gorm.DB, event Event, timezone string, now time.Time) error {
-	location, err := time.LoadLocation(timezone)
+	location, err := model.Team{ID: event.TeamID, Timezone: timezone}.LoadLocation()
 	if err != nil {
-		return fmt.Errorf("load timezone of team %s: %w", event.TeamID, err)
+		return err
 	}
 	options := &river.InsertOpts{MaxAttempts: 1 + pushRetryCount}
 	if delay := getPushTime(event.Kind, now.In(location)).Sub(now); delay > 0 {
@@ -73,7 +72,7 @@ func (s *Service) deliverPush(ctx context.Context, job *river.Job[pushArgs]) err
 
 	var failures []error
 	for _, rows := range rowsByLanguage {
-		sendError := s.send(ctx, rows)
+		sendError := s.sendPush(ctx, rows)
 		failures = append(failures, sendError)
 		if sendError == nil {
 			failures = append(failures, s.setPushStatus(ctx, rows, model.PushSent))
@@ -94,7 +93,7 @@ func (s *Service) muteDisabledPushes(ctx context.Context, args pushArgs) error {
 		args.TeamID, args.EventKey).Error
 }
 
-func (s *Service) send(ctx context.Context, rows []row) error {
+func (s *Service) sendPush(ctx context.Context, rows []row) error {
 	userIDs := make([]uuid.UUID, len(rows))
 	for index, recipientRow := range rows {
 		userIDs[index] = recipientRow.UserID

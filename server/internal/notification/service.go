@@ -49,15 +49,15 @@ func (s *Service) Notify(tx *gorm.DB, event Event, userIDs []uuid.UUID) error {
 	if len(userIDs) == 0 {
 		return nil
 	}
-	return s.store(tx, event, gorm.Expr("memberships.user_id = ANY(?)", model.IDList(userIDs)))
+	return s.storeEvent(tx, event, gorm.Expr("memberships.user_id = ANY(?)", model.IDList(userIDs)))
 }
 
 // NotifyAdmins stores event for the team's admins and queues its push.
 func (s *Service) NotifyAdmins(tx *gorm.DB, event Event) error {
-	return s.store(tx, event, gorm.Expr("memberships.role = ?", model.RoleAdmin))
+	return s.storeEvent(tx, event, gorm.Expr("memberships.role = ?", model.RoleAdmin))
 }
 
-func (s *Service) store(tx *gorm.DB, event Event, recipientFilter any) error {
+func (s *Service) storeEvent(tx *gorm.DB, event Event, recipientFilter any) error {
 	definition, isKnownKind := definitions[event.Kind]
 	if !isKnownKind {
 		return fmt.Errorf("notify: unknown kind %q", event.Kind)

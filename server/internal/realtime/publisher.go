@@ -41,7 +41,7 @@ func (p *Publisher) Publish(tx *gorm.DB, teamID uuid.UUID, resources ...Resource
 	database.AfterCommit(tx, func() {
 		p.mutex.Lock()
 		defer p.mutex.Unlock()
-		merged := append(p.changedResources[teamID], resources...)
+		merged := slices.Concat(p.changedResources[teamID], resources)
 		slices.Sort(merged)
 		p.changedResources[teamID] = slices.Compact(merged)
 	})

@@ -76,13 +76,6 @@ func (s *Service) GetMembership(ctx context.Context, teamID, userID uuid.UUID) (
 	return membership, err
 }
 
-// IsPro reports whether the team's entitlement grants the Pro plan now.
-func (s *Service) IsPro(ctx context.Context, teamID uuid.UUID) (bool, error) {
-	var entitlement model.Entitlement
-	err := s.DB.WithContext(ctx).Find(&entitlement, "team_id = ?", teamID).Error
-	return entitlement.GrantsPro(s.Clock.Now()), err
-}
-
 func (s *Service) loadSummaries(query *gorm.DB) ([]Summary, error) {
 	var rows []struct {
 		Summary

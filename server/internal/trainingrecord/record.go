@@ -77,7 +77,7 @@ func (s *Service) Export(ctx context.Context, teamID uuid.UUID, filter Filter, l
 	if err := s.DB.WithContext(ctx).Take(&team, "id = ?", teamID).Error; err != nil {
 		return nil, err
 	}
-	location, err := time.LoadLocation(team.Timezone)
+	location, err := team.LoadLocation()
 	if err != nil {
 		return nil, err
 	}
