@@ -79,7 +79,7 @@ func (s *Service) loadRoster(db *gorm.DB, teamID uuid.UUID) (roster, error) {
 }
 
 func (s *Service) computeDayStart(team model.Team) (time.Time, error) {
-	location, err := time.LoadLocation(team.Timezone)
+	location, err := team.LoadLocation()
 	if err != nil {
 		return time.Time{}, err
 	}
