@@ -4,6 +4,7 @@ export {
   useSession,
   useSignOutHandler,
 } from './hooks/useSession';
+export {useSetPassword} from './hooks/useSetPassword';
 export {useUpdateProfile} from './hooks/useUpdateProfile';
 export type {User} from './model/types';
 export {buildUserStorageKey} from './model/userStorage';

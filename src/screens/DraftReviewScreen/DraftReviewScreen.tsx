@@ -7,7 +7,7 @@ import {
   UndoButton,
   useDraftReview,
 } from '../../features/review-drafts';
-import type {StackScreenProps} from '../../shared/navigation';
+import {openContentTab, type StackScreenProps} from '../../shared/navigation';
 import {
   Button,
   EmptyState,
@@ -66,11 +66,7 @@ export function DraftReviewScreen({
         message={t('review.emptyMessage')}
         action={{
           label: t('review.openDocuments'),
-          onPress: () =>
-            navigation.popTo('Tabs', {
-              screen: 'Content',
-              params: {segment: 'documents'},
-            }),
+          onPress: () => openContentTab(navigation, 'documents'),
         }}
       />
     );

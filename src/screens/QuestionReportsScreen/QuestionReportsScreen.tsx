@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {loadNextPage} from '../../entities/content';
 import {useQuestionReports} from '../../entities/question';
+import {loadNextPage} from '../../shared/api';
 import {
   EmptyState,
   List,

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {KnowledgeSummary, useTopicQuestions} from '../../entities/knowledge';
+import {loadNextPage} from '../../shared/api';
 import type {StackScreenProps} from '../../shared/navigation';
 import {
   EmptyState,
@@ -36,7 +37,7 @@ export function TopicQuestionsScreen({
             keyExtractor={question => question.id}
             renderItem={({item}) => <QuestionCard question={item} />}
             onRefresh={query.refetch}
-            onEndReached={() => query.fetchNextPage({cancelRefetch: false})}
+            onEndReached={() => loadNextPage(query)}
             ListHeaderComponent={
               pages[0].items.length > 0 ? (
                 <KnowledgeSummary

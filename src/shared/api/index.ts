@@ -2,6 +2,7 @@ export {ApiError, hasStatus} from './ApiError';
 export {createApiClient, type ApiClient, type ApiConnection} from './client';
 export {createSubmitHandler} from './createSubmitHandler';
 export {limits} from './limits.generated';
+export {loadNextPage} from './loadNextPage';
 export type {Schemas} from './operations';
 export {
   buildTeamKey,

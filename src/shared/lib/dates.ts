@@ -11,8 +11,7 @@ const LOCALES: Record<Language, string> = {en: 'en-US', es: 'es-US'};
 type Instant = string | number | Date;
 
 /** An older phone lacks newer zone names, such as Europe/Kyiv, and uses its own zone. */
-function createFormatter(options: Intl.DateTimeFormatOptions) {
-  const locale = LOCALES[getLanguage()];
+function createFormatter(locale: string, options: Intl.DateTimeFormatOptions) {
   try {
     return new Intl.DateTimeFormat(locale, options);
   } catch {
@@ -21,7 +20,23 @@ function createFormatter(options: Intl.DateTimeFormatOptions) {
 }
 
 function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions) {
-  return createFormatter(options).format(new Date(instant));
+  return createFormatter(LOCALES[getLanguage()], options).format(
+    new Date(instant),
+  );
+}
+
+/** Returns the date of `instant` in `timeZone`. `month` starts at 1. */
+export function getCalendarDate(instant: Instant, timeZone: string) {
+  const [month, day, year] = createFormatter(LOCALES.en, {
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    timeZone,
+  })
+    .format(new Date(instant))
+    .split('/')
+    .map(Number);
+  return {year, month, day};
 }
 
 /** Formats "Jan 11". `timeZone` defaults to the device's. */

@@ -6,6 +6,7 @@ export {
   formatTime,
   formatTimeLeft,
   formatWeekday,
+  getCalendarDate,
 } from './dates';
 export {formatDuration, formatPercent, getFraction} from './numbers';
 export {

@@ -1,4 +1,5 @@
 export {navigationRef} from './navigationRef';
+export {openContentTab} from './openContentTab';
 export type {
   RootStackParamList,
   StackScreenProps,

@@ -17,14 +17,3 @@ export function mergePages<Item extends {id: string}>({
   );
   return {items: [...itemsById.values()], totalCount: pages[0].totalCount};
 }
-
-/** The `onEndReached` handler of a list backed by an infinite query. */
-export function loadNextPage(query: {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  fetchNextPage: () => unknown;
-}) {
-  if (query.hasNextPage && !query.isFetching) {
-    query.fetchNextPage();
-  }
-}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useContentMutation} from '../../../entities/content';
 import {useActiveTeam} from '../../../entities/team';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {Button, useSnackbar} from '../../../shared/ui';
 
 interface Props {
@@ -22,7 +22,7 @@ export function AddPacksButton({label, packIds}: Props) {
 
   function showNextStep({quizCount}: {quizCount: number}) {
     showMessage(t('packs.done', {count: quizCount}));
-    navigation.popTo('Tabs', {screen: 'Content', params: {segment: 'quizzes'}});
+    openContentTab(navigation, 'quizzes');
     if (memberCount === 1) {
       navigation.navigate('Invite');
     }

@@ -1,13 +1,7 @@
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AnswerChip,
-  Banner,
-  Card,
-  Row,
-  SectionTitle,
-  Text,
-} from '../../../shared/ui';
+import {AnswerCard} from '../../../entities/question';
+import {Banner, SectionTitle, Text} from '../../../shared/ui';
 import type {StarterPack} from '../hooks/useStarterPacks';
 import {EditionNotice} from './EditionNotice';
 
@@ -30,16 +24,8 @@ export function PackPreview({pack, edition}: Props) {
       {pack.quizzes.map(({title, questions}) => (
         <Fragment key={title}>
           <SectionTitle title={title} />
-          {questions.map(({statement, answer, explanation}) => (
-            <Card key={statement}>
-              <Text variant="bodyStrong">{statement}</Text>
-              <Row>
-                <AnswerChip answer={answer} />
-              </Row>
-              <Text variant="small" color="textSecondary">
-                {explanation}
-              </Text>
-            </Card>
+          {questions.map(question => (
+            <AnswerCard key={question.statement} question={question} />
           ))}
         </Fragment>
       ))}

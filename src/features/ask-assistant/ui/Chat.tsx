@@ -1,3 +1,4 @@
+import {loadNextPage} from '../../../shared/api';
 import {Column, QueryView, ScrollBody, Skeleton} from '../../../shared/ui';
 import {useAssistantStatus, useMessages} from '../hooks/queries';
 import {useComposer} from '../hooks/useComposer';
@@ -36,9 +37,7 @@ export function Chat() {
             <MessageList
               messages={messages}
               pendingQuestion={composer.pendingQuestion}
-              onOldestReached={() =>
-                messagesQuery.fetchNextPage({cancelRefetch: false})
-              }
+              onOldestReached={() => loadNextPage(messagesQuery)}
             />
           )}
           <Composer state={composer} status={status} />

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useActiveTeam} from '../../../entities/team';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {EmptyState} from '../../../shared/ui';
 import type {Status} from '../hooks/queries';
 
@@ -23,11 +23,7 @@ export function ChatIntro({status}: {status?: Status}) {
   if (status?.hasDocuments === false) {
     const uploadAction = {
       label: t('uploadDocument'),
-      onPress: () =>
-        navigation.popTo('Tabs', {
-          screen: 'Content',
-          params: {segment: 'documents'},
-        }),
+      onPress: () => openContentTab(navigation, 'documents'),
     };
     return (
       <EmptyState

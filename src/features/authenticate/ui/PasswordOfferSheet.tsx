@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useCurrentUser, useSession} from '../../../entities/session';
-import {createSubmitHandler, useApi} from '../../../shared/api';
+import {useSession, useSetPassword} from '../../../entities/session';
+import {createSubmitHandler} from '../../../shared/api';
 import {
   Button,
   Sheet,
@@ -15,15 +15,13 @@ import {NewPasswordField} from './fields';
 /** Offers a new password after a magic link has revoked the earlier one. */
 export function PasswordOfferSheet() {
   const {t} = useTranslation('auth');
-  const api = useApi();
-  const user = useCurrentUser();
-  const {isPasswordRevoked = false, updateUser} = useSession();
+  const setPassword = useSetPassword();
+  const {isPasswordRevoked = false} = useSession();
   const {showMessage} = useSnackbar();
   const [isVisible, setIsVisible] = useState(isPasswordRevoked);
   const form = useForm({defaultValues: {password: ''}});
   const submit = createSubmitHandler(form, async body => {
-    await api.put('/me/password', {body});
-    await updateUser({...user, hasPassword: true});
+    await setPassword(body);
     setIsVisible(false);
     showMessage(t('password.saved'));
   });

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {loadNextPage} from '../../../entities/content';
 import {useQuizzes, type Quiz} from '../../../entities/quiz';
-import {limits} from '../../../shared/api';
+import {limits, loadNextPage} from '../../../shared/api';
 import {useAppNavigation} from '../../../shared/navigation';
 import {
   Button,

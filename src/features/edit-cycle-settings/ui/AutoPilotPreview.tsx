@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useAutoPilotPreview, useCycleText} from '../../../entities/cycle';
 import type {Schemas} from '../../../shared/api';
 import {formatList, formatShortName} from '../../../shared/lib';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {
   Banner,
   Chip,
@@ -21,8 +21,7 @@ function Selection({preview}: {preview: Schemas['AutoPilotPreview']}) {
   const navigation = useAppNavigation();
   const {formatDateRange} = useCycleText();
   const {quizzes, restingNames, activeQuizCount} = preview;
-  const openQuizzes = () =>
-    navigation.popTo('Tabs', {screen: 'Content', params: {segment: 'quizzes'}});
+  const openQuizzes = () => openContentTab(navigation, 'quizzes');
 
   return (
     <>

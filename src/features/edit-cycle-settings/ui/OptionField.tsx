@@ -1,7 +1,6 @@
-import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import type {Schemas} from '../../../shared/api';
-import {OptionSheet, SelectField, type Option} from '../../../shared/ui';
+import {SelectField, type Option} from '../../../shared/ui';
 
 interface Props {
   control: Control<Schemas['CycleRules']>;
@@ -11,26 +10,14 @@ interface Props {
   options: readonly Option<string | number>[];
 }
 
-export function OptionField({control, name, label, hint, options}: Props) {
+export function OptionField({control, name, ...fieldProps}: Props) {
   const {field, fieldState} = useController({control, name});
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <SelectField
-        label={label}
-        hint={hint}
-        value={options.find(option => option.value === field.value)?.label}
-        error={fieldState.error?.message}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        visible={isOpen}
-        onDismiss={() => setIsOpen(false)}
-        title={label}
-        options={options}
-        value={field.value}
-        onSelect={field.onChange}
-      />
-    </>
+    <SelectField
+      {...fieldProps}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useCurrentUser, useSession} from '../../../entities/session';
-import {createSubmitHandler, useApi} from '../../../shared/api';
+import {useCurrentUser, useSetPassword} from '../../../entities/session';
+import {createSubmitHandler} from '../../../shared/api';
 import {
   FormTextField,
   SubmitButton,
@@ -12,15 +12,13 @@ import {NewPasswordField} from '../../authenticate';
 
 export function PasswordForm({onDone}: {onDone(): void}) {
   const {t} = useTranslation(['profile', 'auth']);
-  const api = useApi();
   const user = useCurrentUser();
-  const {updateUser} = useSession();
+  const setPassword = useSetPassword();
   const {showMessage} = useSnackbar();
   const form = useForm({defaultValues: {currentPassword: '', password: ''}});
   const {control} = form;
   const submit = createSubmitHandler(form, async body => {
-    await api.put('/me/password', {body});
-    await updateUser({...user, hasPassword: true});
+    await setPassword(body);
     onDone();
     showMessage(t('auth:password.saved'));
   });

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, useWindowDimensions} from 'react-native';
-import {loadNextPage} from '../../../entities/content';
 import {MAX_SEARCH_LENGTH, useQuestions} from '../../../entities/question';
 import {MAX_QUIZ_SIZE} from '../../../entities/quiz';
 import {useTopics} from '../../../entities/topic';
+import {loadNextPage} from '../../../shared/api';
 import {useAppNavigation} from '../../../shared/navigation';
 import {
   Button,

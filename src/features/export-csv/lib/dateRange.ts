@@ -1,3 +1,5 @@
+import {getCalendarDate} from '../../../shared/lib';
+
 export const PRESETS = [
   'last30Days',
   'lastMonth',
@@ -25,15 +27,7 @@ export function getPresetRange(
   timeZone: string,
   now = Date.now(),
 ): DateRange {
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    timeZone,
-  })
-    .format(now)
-    .split('/')
-    .map(Number);
+  const {year, month, day} = getCalendarDate(now, timeZone);
   const today = buildDay(year, month, day);
   switch (preset) {
     case 'last30Days':

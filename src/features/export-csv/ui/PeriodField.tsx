@@ -1,10 +1,9 @@
-import {useState} from 'react';
 import {useController, useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useActiveTeam} from '../../../entities/team';
 import {translateError} from '../../../shared/i18n';
 import {formatFullDate} from '../../../shared/lib';
-import {FormTextField, OptionSheet, SelectField} from '../../../shared/ui';
+import {FormTextField, SelectField} from '../../../shared/ui';
 import type {RecordValues} from '../hooks/useTrainingRecordForm';
 import {getPresetRange, parseDay, PRESETS} from '../lib/dateRange';
 
@@ -50,7 +49,6 @@ export function PeriodField({control}: Props) {
   const {t} = useTranslation('transfer');
   const {timezone} = useActiveTeam();
   const {field} = useController({control, name: 'period'});
-  const [isOpen, setIsOpen] = useState(false);
 
   function formatRange(period: RecordValues['period']) {
     if (period === 'custom' || period === 'allTime') {
@@ -64,9 +62,14 @@ export function PeriodField({control}: Props) {
     <>
       <SelectField
         label={t('record.period')}
-        value={t(`record.periods.${field.value}`)}
         hint={formatRange(field.value)}
-        onPress={() => setIsOpen(true)}
+        options={PERIODS.map(period => ({
+          value: period,
+          label: t(`record.periods.${period}`),
+          subtitle: formatRange(period),
+        }))}
+        value={field.value}
+        onChange={field.onChange}
       />
       {field.value === 'custom' && (
         <>
@@ -74,18 +77,6 @@ export function PeriodField({control}: Props) {
           <DayField control={control} name="lastDay" />
         </>
       )}
-      <OptionSheet
-        visible={isOpen}
-        onDismiss={() => setIsOpen(false)}
-        title={t('record.period')}
-        options={PERIODS.map(period => ({
-          value: period,
-          label: t(`record.periods.${period}`),
-          subtitle: formatRange(period),
-        }))}
-        value={field.value}
-        onSelect={field.onChange}
-      />
     </>
   );
 }

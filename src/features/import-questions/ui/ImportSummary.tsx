@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {Button, Column, EmptyState} from '../../../shared/ui';
 
 export function ImportSummary({questionCount}: {questionCount: number}) {
@@ -19,12 +19,7 @@ export function ImportSummary({questionCount}: {questionCount: number}) {
         <Button
           variant="secondary"
           label={t('import.showQuestions')}
-          onPress={() =>
-            navigation.popTo('Tabs', {
-              screen: 'Content',
-              params: {segment: 'questions'},
-            })
-          }
+          onPress={() => openContentTab(navigation, 'questions')}
         />
       </Column>
     </EmptyState>

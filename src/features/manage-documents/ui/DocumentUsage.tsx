@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Document} from '../../../entities/document';
 import {formatPercent} from '../../../shared/lib';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {Banner, ListGroup, ListRow} from '../../../shared/ui';
 
 /** Shows how a ready document is used by the assistant and by questions. */
@@ -9,11 +9,7 @@ export function DocumentUsage({document}: {document: Document}) {
   const {t} = useTranslation('documents');
   const navigation = useAppNavigation();
   const {approvedCount, flaggedCount, usedChunkCount, chunkCount} = document;
-  const openQuestions = () =>
-    navigation.popTo('Tabs', {
-      screen: 'Content',
-      params: {segment: 'questions'},
-    });
+  const openQuestions = () => openContentTab(navigation, 'questions');
   return (
     <>
       {flaggedCount > 0 && (

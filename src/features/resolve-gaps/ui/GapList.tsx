@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useGaps, useResolveGap, type Gap} from '../../../entities/gap';
+import {loadNextPage} from '../../../shared/api';
 import {
   EmptyState,
   FilterBar,
@@ -60,7 +61,7 @@ export function GapList() {
               />
             )}
             onRefresh={query.refetch}
-            onEndReached={() => query.fetchNextPage({cancelRefetch: false})}
+            onEndReached={() => loadNextPage(query)}
             ListEmptyComponent={
               <EmptyState
                 icon="message-check-outline"

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useDocuments} from '../../../entities/document';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {
   Button,
   OptionSheet,
@@ -25,10 +25,7 @@ export function LinkDocumentSheet({visible, onDismiss, onSelect}: Props) {
 
   function openDocuments() {
     onDismiss();
-    navigation.popTo('Tabs', {
-      screen: 'Content',
-      params: {segment: 'documents'},
-    });
+    openContentTab(navigation, 'documents');
   }
 
   return (

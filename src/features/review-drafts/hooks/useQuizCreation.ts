@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Draft} from '../../../entities/document';
 import {useSaveQuiz} from '../../../entities/quiz';
 import {createSubmitHandler} from '../../../shared/api';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {useSnackbar} from '../../../shared/ui';
 import {splitIntoQuizzes} from '../lib/splitIntoQuizzes';
 import {suggestQuizTitle} from '../lib/suggestQuizTitle';
@@ -36,7 +36,7 @@ export function useQuizCreation(approvedDrafts: Draft[]) {
       createdCount.current = number;
     }
     showMessage(t('summary.created', {count: quizzes.length}));
-    navigation.popTo('Tabs', {screen: 'Content', params: {segment: 'quizzes'}});
+    openContentTab(navigation, 'quizzes');
   });
 
   return {form, submit, quizCount: quizzes.length};

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useActiveTeam} from '../../../entities/team';
 import type {Schemas} from '../../../shared/api';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {EmptyState} from '../../../shared/ui';
 
 /** The open cycle's empty state, with the step that leads to a first attempt. */
@@ -14,11 +14,7 @@ export function NoAttempts({cycle, entries}: Schemas['Leaderboard']) {
     if (cycle.requiredCount === 0) {
       const action = {
         label: t('empty.nothingDueAction'),
-        onPress: () =>
-          navigation.popTo('Tabs', {
-            screen: 'Content',
-            params: {segment: 'quizzes'},
-          }),
+        onPress: () => openContentTab(navigation, 'quizzes'),
       };
       return {
         message: t('empty.nothingDueMessage'),

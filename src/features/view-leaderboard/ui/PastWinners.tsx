@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useCycleText, usePastCycles} from '../../../entities/cycle';
-import type {Schemas} from '../../../shared/api';
+import {loadNextPage, type Schemas} from '../../../shared/api';
 import {useAppNavigation} from '../../../shared/navigation';
 import {
   EmptyState,
@@ -64,11 +64,6 @@ function PastCycleRow({cycle, winner}: Schemas['PastCycle']) {
 export function PastWinners() {
   const {t} = useTranslation('leaderboard');
   const query = usePastCycles();
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  };
   return (
     <QueryView query={query}>
       {pastCycles => (
@@ -78,7 +73,7 @@ export function PastWinners() {
           keyExtractor={({cycle}) => cycle.id}
           renderItem={({item}) => <PastCycleRow {...item} />}
           onRefresh={query.refetch}
-          onEndReached={loadNextPage}
+          onEndReached={() => loadNextPage(query)}
           ListEmptyComponent={
             <EmptyState
               icon="crown-outline"

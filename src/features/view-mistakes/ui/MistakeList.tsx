@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useMistakes, type MistakeScope} from '../../../entities/knowledge';
+import {loadNextPage} from '../../../shared/api';
 import {EmptyState, List, QueryView, Skeleton} from '../../../shared/ui';
 import {MistakeCard} from './MistakeCard';
 
@@ -26,7 +27,7 @@ export function MistakeList({scope}: {scope: MistakeScope}) {
             />
           )}
           onRefresh={query.refetch}
-          onEndReached={() => query.fetchNextPage({cancelRefetch: false})}
+          onEndReached={() => loadNextPage(query)}
           ListEmptyComponent={
             <EmptyState
               icon="check-all"

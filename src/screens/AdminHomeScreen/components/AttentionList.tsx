@@ -3,7 +3,7 @@ import {useActiveTeam} from '../../../entities/team';
 import {RemindButton} from '../../../features/remind-members';
 import type {Schemas} from '../../../shared/api';
 import {formatList, formatPercent, formatShortName} from '../../../shared/lib';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {ListGroup, ListRow, SectionTitle} from '../../../shared/ui';
 
 export function AttentionList({overview}: {overview: Schemas['Overview']}) {
@@ -23,12 +23,7 @@ export function AttentionList({overview}: {overview: Schemas['Overview']}) {
         tone="warning"
         title={t('attention.nothingDue')}
         subtitle={t('attention.nothingDueDetail')}
-        onPress={() =>
-          navigation.popTo('Tabs', {
-            screen: 'Content',
-            params: {segment: 'quizzes'},
-          })
-        }
+        onPress={() => openContentTab(navigation, 'quizzes')}
       />
     ),
     behindMembers.length > 0 && (

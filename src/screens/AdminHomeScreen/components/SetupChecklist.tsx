@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../shared/api';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {ListGroup, ListRow, type IconName} from '../../../shared/ui';
 import {HeadlineCard} from './HeadlineCard';
 
@@ -19,11 +19,7 @@ export function SetupChecklist({setup}: {setup: Setup}) {
   const doneCount = STEPS.filter(({key}) => setup[key]).length;
   const actions: Record<keyof Setup, () => void> = {
     hasQuestions: () => navigation.navigate('StarterPacks'),
-    hasActiveQuiz: () =>
-      navigation.popTo('Tabs', {
-        screen: 'Content',
-        params: {segment: 'quizzes'},
-      }),
+    hasActiveQuiz: () => openContentTab(navigation, 'quizzes'),
     hasStaff: () => navigation.navigate('Invite'),
     hasAttempt: () => navigation.navigate('Invite'),
   };

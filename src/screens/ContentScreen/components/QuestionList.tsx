@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {loadNextPage} from '../../../entities/content';
 import {
   MAX_SEARCH_LENGTH,
   QuestionCard,
   useQuestions,
 } from '../../../entities/question';
+import {loadNextPage} from '../../../shared/api';
 import {useAppNavigation} from '../../../shared/navigation';
 import {
   EmptyState,

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {loadNextPage, useContentSummary} from '../../../entities/content';
+import {useContentSummary} from '../../../entities/content';
 import {useQuizzes, type Quiz} from '../../../entities/quiz';
+import {loadNextPage} from '../../../shared/api';
 import {
   Column,
   EmptyState,

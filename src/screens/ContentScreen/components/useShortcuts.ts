@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import type {IconName, Tone} from '../../../shared/ui';
 
 const SHORTCUTS = {
@@ -40,7 +40,7 @@ export function useShortcuts() {
   function openShortcut(name: ShortcutName) {
     const {route} = SHORTCUTS[name];
     if (route === 'Content') {
-      navigation.popTo('Tabs', {screen: route, params: {segment: 'documents'}});
+      openContentTab(navigation, 'documents');
     } else {
       navigation.navigate(route);
     }

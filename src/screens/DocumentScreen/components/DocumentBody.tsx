@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDocuments} from '../../../entities/document';
 import {DocumentDetails} from '../../../features/manage-documents';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {EmptyState, QueryView, ScrollBody, Skeleton} from '../../../shared/ui';
 
 export function DocumentBody({documentId}: {documentId: string}) {
@@ -28,11 +28,7 @@ export function DocumentBody({documentId}: {documentId: string}) {
               message={t('detail.missingMessage')}
               action={{
                 label: t('review.openDocuments'),
-                onPress: () =>
-                  navigation.popTo('Tabs', {
-                    screen: 'Content',
-                    params: {segment: 'documents'},
-                  }),
+                onPress: () => openContentTab(navigation, 'documents'),
               }}
             />
           );

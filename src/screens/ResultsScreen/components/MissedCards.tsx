@@ -1,14 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {listVerdicts, type LocalAttempt} from '../../../entities/attempt';
+import {AnswerCard} from '../../../entities/question';
 import {ReportQuestionButton} from '../../../features/report-question';
-import {
-  AnswerChip,
-  Banner,
-  Card,
-  Row,
-  SectionTitle,
-  Text,
-} from '../../../shared/ui';
+import {Banner, SectionTitle} from '../../../shared/ui';
 
 export function MissedCards({attempt}: {attempt: LocalAttempt}) {
   const {t} = useTranslation('quiz');
@@ -20,21 +14,12 @@ export function MissedCards({attempt}: {attempt: LocalAttempt}) {
   return (
     <>
       <SectionTitle title={t('results.missed')} />
-      {missedCards.map(({questionId, statement, answer, explanation}) => (
-        <Card key={questionId}>
-          <Text variant="bodyStrong">{statement}</Text>
-          <Row>
-            <AnswerChip answer={answer} />
-          </Row>
-          {explanation !== '' && (
-            <Text variant="small" color="textSecondary">
-              {explanation}
-            </Text>
-          )}
+      {missedCards.map(card => (
+        <AnswerCard key={card.questionId} question={card}>
           {attempt.mode !== 'preview' && (
-            <ReportQuestionButton questionId={questionId} />
+            <ReportQuestionButton questionId={card.questionId} />
           )}
-        </Card>
+        </AnswerCard>
       ))}
     </>
   );

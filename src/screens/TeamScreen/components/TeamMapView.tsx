@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useTeamMap} from '../../../entities/knowledge';
 import type {Schemas} from '../../../shared/api';
 import {formatList} from '../../../shared/lib';
-import {useAppNavigation} from '../../../shared/navigation';
+import {openContentTab, useAppNavigation} from '../../../shared/navigation';
 import {
   Banner,
   EmptyState,
@@ -52,7 +52,7 @@ function EmptyTeamMap({hasTopics}: {hasTopics: boolean}) {
       message={t('teamMap.noTopicsMessage')}
       action={{
         label: t('teamMap.addQuestions'),
-        onPress: () => navigation.popTo('Tabs', {screen: 'Content'}),
+        onPress: () => openContentTab(navigation),
       }}
     />
   );
