@@ -1,11 +1,11 @@
-import type {BillingFactory, SecureStorage} from '../shared/services';
+import type {BillingFactory, StringStorage} from '../shared/services';
 
 /**
  * The production `Billing`. An activation code is a receipt that the operator
  * issued with `truebite issue-receipt`; the keychain keeps the last one.
  */
 export function createActivationCodeBillingFactory(
-  secureStorage: SecureStorage,
+  secureStorage: StringStorage,
 ): BillingFactory {
   return ({teamId, requestActivationCode}) => {
     const storageKey = `receipt.${teamId}`;

@@ -4,10 +4,10 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type {SecureStorage} from '../shared/services';
+import type {StringStorage} from '../shared/services';
 
 /** The keychain holds one password per service, so each key is a service. */
-export const keychainStorage: SecureStorage = {
+export const keychainStorage: StringStorage = {
   async getItem(key) {
     const credentials = await getGenericPassword({service: key});
     return credentials ? credentials.password : null;

@@ -1,4 +1,4 @@
 export {getOtherLanguage} from './model/getOtherLanguage';
 export {mergePages} from './model/paging';
-export {useContentMutation} from './model/useContentMutation';
-export {useContentSummary} from './model/useContentSummary';
+export {useContentMutation} from './hooks/useContentMutation';
+export {useContentSummary} from './hooks/useContentSummary';

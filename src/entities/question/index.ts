@@ -4,8 +4,8 @@ export {
   useQuestions,
   useSaveQuestion,
   useSetQuestionStatus,
-} from './model/queries';
-export {useDismissReport, useQuestionReports} from './model/reportQueries';
+} from './hooks/queries';
+export {useDismissReport, useQuestionReports} from './hooks/reportQueries';
 export type {Question, QuestionFilter} from './model/types';
 export {AnswerCard} from './ui/AnswerCard';
 export {QuestionCard} from './ui/QuestionCard';

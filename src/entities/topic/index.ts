@@ -3,5 +3,5 @@ export {
   useRenameTopic,
   useTopics,
   type Topic,
-} from './model/queries';
+} from './hooks/queries';
 export {TopicFilterChip} from './ui/TopicFilterChip';

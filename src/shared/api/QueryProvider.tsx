@@ -1,13 +1,13 @@
 import {useIsRestoring} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useState, type ReactNode} from 'react';
-import type {SecureStorage} from '../services';
+import type {StringStorage} from '../services';
 import {createQueryClient} from './queryClient';
 import {createPersistOptions} from './queryPersistence';
 
 interface Props {
   /** Read on mount only. Remount the provider to change it. */
-  storage: SecureStorage;
+  storage: StringStorage;
   children: ReactNode;
 }
 

@@ -4,7 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
-import type {SecureStorage} from '../services';
+import type {StringStorage} from '../services';
 
 export const CACHE_MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
 
@@ -64,7 +64,7 @@ function serializeCache(client: PersistedClient): string {
 }
 
 export function createPersistOptions(
-  storage: SecureStorage,
+  storage: StringStorage,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({

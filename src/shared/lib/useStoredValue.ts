@@ -1,12 +1,12 @@
 import {useCallback, useEffect, useState} from 'react';
-import type {SecureStorage} from '../services';
+import type {StringStorage} from '../services';
 
 /**
  * Keeps a string in state and in `storage`. The value is `undefined` until it
  * has been read, and `null` when none is stored.
  */
 export function useStoredValue<Value extends string>(
-  storage: SecureStorage,
+  storage: StringStorage,
   key: string,
 ) {
   const [value, setValue] = useState<Value | null>();

@@ -4,13 +4,13 @@ import type {Notifications} from './notifications';
 import type {SocketFactory} from './socket';
 import type {Unsubscribe} from './subscription';
 
-export interface SecureStorage {
+export interface StringStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
 
-export interface KeyValueStorage extends SecureStorage {
+export interface KeyValueStorage extends StringStorage {
   getAllKeys(): Promise<readonly string[]>;
 }
 
@@ -68,6 +68,6 @@ export interface Services {
   network: NetworkState;
   notifications: Notifications;
   screenReader: ScreenReader;
-  secureStorage: SecureStorage;
+  secureStorage: StringStorage;
   sharing: Sharing;
 }

@@ -4,7 +4,7 @@ import {ConfirmProvider} from './overlay/ConfirmProvider';
 import {OverlayHost} from './overlay/OverlayHost';
 import {SnackbarProvider} from './overlay/SnackbarProvider';
 import {
-  createPaperTheme,
+  toPaperTheme,
   ThemeProvider,
   useTheme,
   type ThemePreference,
@@ -12,7 +12,7 @@ import {
 
 function ThemedPaperProvider({children}: {children: ReactNode}) {
   const theme = useTheme();
-  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+  const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
   return <PaperProvider theme={paperTheme}>{children}</PaperProvider>;
 }
 

@@ -49,7 +49,7 @@ export {Icon, type IconName} from './primitives/Icon';
 export {Text} from './primitives/Text';
 export {Touchable} from './primitives/Touchable';
 export {
-  createNavigationTheme,
+  toNavigationTheme,
   makeStyles,
   useTheme,
   type ColorName,

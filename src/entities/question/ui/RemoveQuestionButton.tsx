@@ -1,7 +1,7 @@
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, useConfirm, useSnackbar} from '../../../shared/ui';
-import {useSetQuestionStatus} from '../model/queries';
+import {useSetQuestionStatus} from '../hooks/queries';
 import type {Question} from '../model/types';
 
 interface Props

@@ -1,5 +1,5 @@
 import type {ApiClient, Schemas} from '../../../shared/api';
-import type {SecureStorage} from '../../../shared/services';
+import type {StringStorage} from '../../../shared/services';
 
 export type User = Schemas['User'];
 
@@ -10,7 +10,7 @@ export interface SessionState {
   /** Bound to one session, so a call never goes out with another user's token. */
   api: ApiClient;
   /** Storage that is cleared when the session ends. */
-  cache: SecureStorage;
+  cache: StringStorage;
   /** True when signing in removed the account's earlier password. */
   isPasswordRevoked?: boolean;
   /** True when the server, not the user, ended the last session. */

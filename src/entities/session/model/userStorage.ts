@@ -1,4 +1,4 @@
-import type {KeyValueStorage, SecureStorage} from '../../../shared/services';
+import type {KeyValueStorage, StringStorage} from '../../../shared/services';
 
 /** Builds the key of an entry that survives sign-out until the account is deleted. */
 export function buildUserStorageKey(userId: string, name: string): string {
@@ -15,7 +15,7 @@ export async function removeByPrefix(storage: KeyValueStorage, prefix: string) {
 }
 
 /** Storage that lasts for one session. */
-export class SessionCache implements SecureStorage {
+export class SessionCache implements StringStorage {
   private readonly prefix: string;
   private isDestroyed = false;
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FilterChip, OptionSheet} from '../../../shared/ui';
-import {useTopics} from '../model/queries';
+import {useTopics} from '../hooks/queries';
 
 const ALL_TOPICS = '';
 

@@ -10,9 +10,9 @@ import {
   Screen,
 } from '../../../shared/ui';
 import {
-  useQuestionForm,
+  useQuestionEditor,
   type QuestionFormOptions,
-} from '../model/useQuestionForm';
+} from '../hooks/useQuestionEditor';
 import {AnswerField} from './AnswerField';
 import {RelearnField} from './RelearnField';
 import {RetiredBanner} from './RetiredBanner';
@@ -26,7 +26,8 @@ interface Props extends QuestionFormOptions {
 
 export function QuestionForm({header, ...options}: Props) {
   const {t} = useTranslation('content');
-  const {form, submitForm, pendingAction, closeForm} = useQuestionForm(options);
+  const {form, submitForm, pendingAction, closeForm} =
+    useQuestionEditor(options);
   const {question} = options;
   return (
     <Screen

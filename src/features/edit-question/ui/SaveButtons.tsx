@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Question} from '../../../entities/question';
 import {Button, makeStyles, Row} from '../../../shared/ui';
-import type {SaveAction} from '../model/useQuestionForm';
+import type {SaveAction} from '../hooks/useQuestionEditor';
 
 interface Props {
   /** Undefined for a new question. */

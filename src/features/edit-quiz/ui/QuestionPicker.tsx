@@ -18,7 +18,7 @@ import {
   SearchField,
   Sheet,
 } from '../../../shared/ui';
-import {useQuestionSubtitle} from './useQuestionSubtitle';
+import {useQuestionSubtitle} from '../hooks/useQuestionSubtitle';
 
 interface Props {
   visible: boolean;

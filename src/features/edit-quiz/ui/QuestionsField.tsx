@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {countMissingQuestions, MAX_QUIZ_SIZE} from '../../../entities/quiz';
 import {translateError} from '../../../shared/i18n';
 import {Banner, Button, Chip, SectionTitle, Text} from '../../../shared/ui';
-import type {QuizFormValues} from '../model/useQuizForm';
+import type {QuizFormValues} from '../hooks/useQuizEditor';
 import {QuestionPicker} from './QuestionPicker';
 import {SelectedQuestions} from './SelectedQuestions';
 

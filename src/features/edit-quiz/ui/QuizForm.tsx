@@ -14,7 +14,7 @@ import {
   Screen,
   StackHeader,
 } from '../../../shared/ui';
-import {useQuizForm, type QuizFormOptions} from '../model/useQuizForm';
+import {useQuizEditor, type QuizFormOptions} from '../hooks/useQuizEditor';
 import {QuestionsField} from './QuestionsField';
 
 function PreviewButton({quizId}: {quizId: string}) {
@@ -34,7 +34,7 @@ function PreviewButton({quizId}: {quizId: string}) {
 export function QuizForm(options: QuizFormOptions) {
   const {t} = useTranslation(['content', 'common']);
   const styles = useStyles();
-  const {form, submitForm, archiveQuiz, pendingStatus} = useQuizForm(options);
+  const {form, submitForm, archiveQuiz, pendingStatus} = useQuizEditor(options);
   const {quiz} = options;
   const status = quiz?.status ?? 'draft';
   const otherLanguage = getOtherLanguage(quiz?.language ?? getLanguage());

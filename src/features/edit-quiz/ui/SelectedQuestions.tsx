@@ -8,7 +8,7 @@ import {
   ListRow,
   QueryView,
 } from '../../../shared/ui';
-import {useQuestionSubtitle} from './useQuestionSubtitle';
+import {useQuestionSubtitle} from '../hooks/useQuestionSubtitle';
 
 interface Props {
   questionIds: string[];

@@ -2,7 +2,7 @@ import {Mutex} from 'async-mutex';
 import type {
   LocalNotification,
   Notifications,
-  SecureStorage,
+  StringStorage,
 } from '../../../shared/services';
 
 const STORAGE_KEY = 'notificationDeliveries';
@@ -26,7 +26,7 @@ export class NotificationDispatcher {
 
   constructor(
     private readonly notifications: Notifications,
-    private readonly storage: SecureStorage,
+    private readonly storage: StringStorage,
   ) {}
 
   show(notification: LocalNotification) {

@@ -1,5 +1,5 @@
 export type {ColorName, Tone} from './colors';
-export {createNavigationTheme, createPaperTheme} from './libraryThemes';
+export {toNavigationTheme, toPaperTheme} from './libraryThemes';
 export {makeStyles} from './makeStyles';
 export type {Theme} from './theme';
 export {ThemeProvider, useTheme, type ThemePreference} from './ThemeProvider';

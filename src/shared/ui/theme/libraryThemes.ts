@@ -6,7 +6,7 @@ import {MD3DarkTheme, MD3LightTheme, type MD3Theme} from 'react-native-paper';
 import {darkColors, lightColors} from './colors';
 import type {Theme} from './theme';
 
-export function createPaperTheme({isDark, colors}: Theme): MD3Theme {
+export function toPaperTheme({isDark, colors}: Theme): MD3Theme {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const inverseColors = isDark ? lightColors : darkColors;
   return {
@@ -34,10 +34,7 @@ export function createPaperTheme({isDark, colors}: Theme): MD3Theme {
   };
 }
 
-export function createNavigationTheme({
-  isDark,
-  colors,
-}: Theme): NavigationTheme {
+export function toNavigationTheme({isDark, colors}: Theme): NavigationTheme {
   return {
     dark: isDark,
     fonts: DefaultTheme.fonts,

@@ -10,7 +10,7 @@ import {
 import {createSubmitHandler} from '../../../shared/api';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useDiscardGuard, useSnackbar} from '../../../shared/ui';
-import {buildFormValues, type QuestionFormValues} from './formValues';
+import {buildFormValues, type QuestionFormValues} from '../model/formValues';
 import {useTranslationConfirmation} from './useTranslationConfirmation';
 
 export type SaveAction = 'save' | 'addAnother' | 'approve';
@@ -23,7 +23,7 @@ export interface QuestionFormOptions {
   gapId?: string;
 }
 
-export function useQuestionForm({
+export function useQuestionEditor({
   question,
   initialStatement,
   gapId,

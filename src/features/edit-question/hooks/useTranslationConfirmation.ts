@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import type {QuestionFormApi} from './formValues';
+import type {QuestionFormApi} from '../model/formValues';
 
 /** Editing the original clears `confirmTranslation`, so it has to be ticked again. */
 export function useTranslationConfirmation({

@@ -28,7 +28,7 @@ const STATUS_MESSAGES = {
   archived: 'quizEditor.archived',
 } as const;
 
-export function useQuizForm({quiz, questionIds = []}: QuizFormOptions) {
+export function useQuizEditor({quiz, questionIds = []}: QuizFormOptions) {
   const {t} = useTranslation('content');
   const navigation = useAppNavigation();
   const confirm = useConfirm();

@@ -7,7 +7,7 @@ import {buildTeamKey, useApi, type Schemas} from '../../../shared/api';
 import {useIsOnline} from '../../../shared/lib';
 import {mergePages, useContentMutation} from '../../content';
 import {useActiveTeam} from '../../team';
-import type {Question, QuestionFilter} from './types';
+import type {Question, QuestionFilter} from '../model/types';
 import {useDebouncedValue} from './useDebouncedValue';
 
 export const MAX_SEARCH_LENGTH = 100;
