@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {pressButton} from '../../../test/interactions';
 import {renderApp, setOnline} from '../../../test/renderApp';
 
@@ -9,12 +10,14 @@ async function selectOption(rowName: RegExp, optionName: string) {
   await fireEvent.press(await screen.findByRole('radio', {name: optionName}));
 }
 
+// Role queries and `toBeChecked` do not match Android's switch.
+function isSwitchOn(name: string): boolean {
+  const {props} = screen.getByLabelText(name);
+  return Platform.OS === 'android' ? props.on : props.value;
+}
+
 async function turnOff(name: string) {
-  await fireEvent(
-    await screen.findByRole('switch', {name}),
-    'valueChange',
-    false,
-  );
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', false);
 }
 
 test('the profile opens without a team', async () => {
@@ -59,9 +62,7 @@ test('a toggle changed during a pending save keeps both changes', async () => {
   const releaseRequests = server.hold('PATCH /me');
 
   await turnOff('Winners');
-  await waitFor(() =>
-    expect(screen.getByRole('switch', {name: 'Winners'})).not.toBeChecked(),
-  );
+  await waitFor(() => expect(isSwitchOn('Winners')).toBe(false));
   await turnOff('Reminders');
   releaseRequests();
 
@@ -80,15 +81,13 @@ test('a toggle that fails to save switches back', async () => {
   await turnOff('Winners');
 
   await screen.findByText(/Can't reach Truebite/);
-  await waitFor(() =>
-    expect(screen.getByRole('switch', {name: 'Winners'})).toBeChecked(),
-  );
+  await waitFor(() => expect(isSwitchOn('Winners')).toBe(true));
 });
 
 test('staff see no toggle for admin notifications', async () => {
   await renderApp(staffOptions);
 
-  await screen.findByRole('switch', {name: 'New quizzes'});
+  await screen.findByLabelText('New quizzes');
 
-  expect(screen.queryByRole('switch', {name: 'Team activity'})).toBeNull();
+  expect(screen.queryByLabelText('Team activity')).toBeNull();
 });
