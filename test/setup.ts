@@ -1,11 +1,15 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import {timeoutManager} from '@tanstack/react-query';
-import {configure} from '@testing-library/react-native';
+import {cleanup, configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 type NodeTimer = number & {unref(): number};
 
 setUpTests();
 configure({asyncUtilTimeout: 10_000});
+
+// The automatic cleanup first yields to timers, whose updates then run outside act.
+afterEach(() => cleanup());
 
 jest.mock(
   'react-native-safe-area-context',

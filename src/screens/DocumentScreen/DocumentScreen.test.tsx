@@ -104,11 +104,19 @@ test('points to the questions drawn from an earlier file', async () => {
   ).toBeOnTheScreen();
 });
 
-test('deletes the document after a confirmation and closes', async () => {
+test('asks before deleting the document', async () => {
   const {store} = await renderDocument();
 
   await pressButton('Delete document');
+
+  await screen.findByRole('button', {name: 'Delete'});
   expect(store.documents).toHaveLength(1);
+});
+
+test('a confirmed deletion closes the screen', async () => {
+  const {store} = await renderDocument();
+
+  await pressButton('Delete document');
   await pressButton('Delete');
 
   await waitFor(() => expect(getCurrentRouteName()).not.toBe('Document'));
