@@ -2,8 +2,6 @@ package attempt
 
 import (
 	"fmt"
-	"strconv"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -74,16 +72,13 @@ LEFT JOIN question_states s ON s.membership_id = ? AND s.question_id = q.id`
 // loadServedQuestions omits a question that is not the team's or lacks the answered revision.
 // isRetake tells whether the member already has a counted attempt at the quiz in the cycle.
 func loadServedQuestions(tx *gorm.DB, scope scope, submission Submission) (questions map[uuid.UUID]servedQuestion, isRetake bool, err error) {
-	revisions := make([]string, len(submission.Answers))
-	for index, answer := range submission.Answers {
-		revisions[index] = strconv.Itoa(answer.Revision)
-	}
+	revisions := mapToArray(submission.Answers, func(answer Answer) int { return answer.Revision })
 	var rows []struct {
 		Question servedQuestion `gorm:"embedded"`
 		IsRetake bool
 	}
 	err = tx.Raw(servedQuestionsQuery, scope.Cycle.ID, scope.MembershipID, submission.QuizID,
-		submission.listQuestionIDs(), "{"+strings.Join(revisions, ",")+"}", submission.TeamID, scope.MembershipID).Scan(&rows).Error
+		submission.listQuestionIDs(), revisions, submission.TeamID, scope.MembershipID).Scan(&rows).Error
 	if err != nil {
 		return nil, false, fmt.Errorf("load answered questions of team %s: %w", submission.TeamID, err)
 	}

@@ -1,11 +1,11 @@
 package attempt
 
 import (
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 
 	"truebite.app/server/internal/model"
@@ -36,9 +36,9 @@ WITH attempt AS (
     SET quiz_count = excluded.quiz_count, correct_count = excluded.correct_count, answer_count = excluded.answer_count,
         duration_ms = excluded.duration_ms, last_finished_at = excluded.last_finished_at
 ), answer AS (
-    SELECT * FROM attempt, json_to_recordset(CAST(? AS json)) AS answer (
-        question_id uuid, answered_at timestamptz, revision integer, given boolean, correct boolean,
-        last_answered_at timestamptz, streak integer, wrong_count integer, answer_count integer)
+    SELECT * FROM attempt, unnest(
+        ?::uuid[], ?::timestamptz[], ?::integer[], ?::boolean[], ?::boolean[], ?::timestamptz[], ?::integer[], ?::integer[], ?::integer[]
+    ) AS answer (question_id, answered_at, revision, given, correct, last_answered_at, streak, wrong_count, answer_count)
 ), record AS (
     INSERT INTO answer_records (attempt_id, question_id, answered_at, revision, given, correct)
     SELECT id, question_id, answered_at, revision, given, correct FROM answer
@@ -49,43 +49,34 @@ ON CONFLICT (membership_id, question_id) DO UPDATE
 SET last_answered_at = excluded.last_answered_at, streak = excluded.streak,
     wrong_count = excluded.wrong_count, answer_count = excluded.answer_count`
 
-// answerRow is one answer with the question state after it, as storeStatement reads it.
-type answerRow struct {
-	QuestionID     uuid.UUID `json:"question_id"`
-	AnsweredAt     time.Time `json:"answered_at"`
-	Revision       int       `json:"revision"`
-	Given          bool      `json:"given"`
-	Correct        bool      `json:"correct"`
-	LastAnsweredAt time.Time `json:"last_answered_at"`
-	Streak         int       `json:"streak"`
-	WrongCount     int       `json:"wrong_count"`
-	AnswerCount    int       `json:"answer_count"`
-}
-
 // storeChanges writes changes. It writes nothing and returns false when the attempt's client id is already stored.
 func storeChanges(tx *gorm.DB, changes changeSet) (isNew bool, err error) {
-	attempt, standing := changes.attempt, changes.standing
-	rows := make([]answerRow, len(changes.records))
-	for index, record := range changes.records {
-		state := changes.states[index]
-		rows[index] = answerRow{
-			QuestionID: record.QuestionID, AnsweredAt: record.AnsweredAt.UTC(), Revision: record.Revision,
-			Given: record.Given, Correct: record.Correct,
-			LastAnsweredAt: state.LastAnsweredAt.UTC(), Streak: state.Streak, WrongCount: state.WrongCount, AnswerCount: state.AnswerCount,
-		}
-	}
-	encodedRows, err := json.Marshal(rows)
-	if err != nil {
-		return false, fmt.Errorf("encode answers of attempt %s: %w", attempt.ID, err)
-	}
+	attempt, standing, records, states := changes.attempt, changes.standing, changes.records, changes.states
 	result := tx.Exec(storeStatement,
 		attempt.ID, attempt.MembershipID, attempt.ClientID, attempt.CycleID, attempt.QuizID, attempt.Kind,
 		attempt.CorrectCount, attempt.AnswerCount, attempt.DurationMs, attempt.StartedAt, attempt.FinishedAt,
 		attempt.ReceivedAt, attempt.RankBefore, attempt.RankAfter,
 		standing.QuizCount, standing.CorrectCount, standing.AnswerCount, standing.DurationMs, standing.LastFinishedAt,
-		string(encodedRows))
+		mapToArray(records, func(r model.AnswerRecord) uuid.UUID { return r.QuestionID }),
+		mapToArray(records, func(r model.AnswerRecord) time.Time { return r.AnsweredAt }),
+		mapToArray(records, func(r model.AnswerRecord) int { return r.Revision }),
+		mapToArray(records, func(r model.AnswerRecord) bool { return r.Given }),
+		mapToArray(records, func(r model.AnswerRecord) bool { return r.Correct }),
+		mapToArray(states, func(s model.QuestionState) time.Time { return s.LastAnsweredAt }),
+		mapToArray(states, func(s model.QuestionState) int { return s.Streak }),
+		mapToArray(states, func(s model.QuestionState) int { return s.WrongCount }),
+		mapToArray(states, func(s model.QuestionState) int { return s.AnswerCount }))
 	if result.Error != nil {
 		return false, fmt.Errorf("store attempt %s: %w", attempt.ID, result.Error)
 	}
 	return result.RowsAffected > 0, nil
+}
+
+// mapToArray returns one field of each row as a single array parameter, where GORM would expand a slice.
+func mapToArray[Row, Field any](rows []Row, getField func(Row) Field) pgtype.Array[Field] {
+	elements := make([]Field, len(rows))
+	for index, row := range rows {
+		elements[index] = getField(row)
+	}
+	return pgtype.Array[Field]{Elements: elements, Dims: []pgtype.ArrayDimension{{Length: int32(len(rows)), LowerBound: 1}}, Valid: true}
 }
