@@ -5,6 +5,7 @@ import (
 	"errors"
 	"log/slog"
 	"os"
+	"runtime/debug"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
@@ -16,7 +17,13 @@ import (
 	"truebite.app/server/internal/notification"
 )
 
+// The live heap is a few MiB, so at the default of 100 the collector would run every few dozen requests.
+const defaultGCPercent = 200
+
 func serve(ctx context.Context) error {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	cfg, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
 		return err

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"truebite.app/server/internal/knowledge"
@@ -80,18 +81,25 @@ func (s *Service) Get(ctx context.Context, reader knowledge.Reader) (Overview, e
 		return Overview{}, err
 	}
 	result := Overview{Cycle: staff.cycle, Members: staff.members}
-	if err := db.Raw(countersQuery, map[string]any{"team": reader.TeamID}).Scan(&result.Counters).Error; err != nil {
-		return Overview{}, fmt.Errorf("load counters of team %s: %w", reader.TeamID, err)
-	}
-	if result.Trend, err = loadTrend(db, staff); err != nil {
-		return Overview{}, err
-	}
-	topics, err := s.knowledge.ListStaffProgress(ctx, reader)
-	if err != nil {
-		return Overview{}, err
-	}
-	result.SharedGaps = findSharedGaps(topics, staff.team.AccuracyGoal)
-	result.Briefing, err = s.knowledge.ListMostMissed(ctx, reader, s.Clock.Now().Add(-briefingPeriod), briefingSize)
+	// Each function sets its own fields of result.
+	var group errgroup.Group
+	group.Go(func() (err error) {
+		if err := db.Raw(countersQuery, map[string]any{"team": reader.TeamID}).Scan(&result.Counters).Error; err != nil {
+			return fmt.Errorf("load counters of team %s: %w", reader.TeamID, err)
+		}
+		result.Trend, err = loadTrend(db, staff)
+		return err
+	})
+	group.Go(func() error {
+		topics, err := s.knowledge.ListStaffProgress(ctx, reader)
+		result.SharedGaps = findSharedGaps(topics, staff.team.AccuracyGoal)
+		return err
+	})
+	group.Go(func() (err error) {
+		result.Briefing, err = s.knowledge.ListMostMissed(ctx, reader, s.Clock.Now().Add(-briefingPeriod), briefingSize)
+		return err
+	})
+	err = group.Wait()
 	return result, err
 }
 
