@@ -10,6 +10,8 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"truebite.app/server/test/propertytest"
+
 	"truebite.app/server/internal/model"
 )
 
@@ -48,7 +50,7 @@ func TestGradingOrdersTimesFromAnyPhoneClock(t *testing.T) {
 	})
 	answer := rapid.Map(phoneTime, func(answeredAt time.Time) Answer { return Answer{AnsweredAt: answeredAt} })
 	receivedAt := baseTime.Add(time.Hour)
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		submission, questions := buildSubmission(rapid.SliceOfN(answer, 1, 10).Draw(t, "answers")...)
 		submission.StartedAt = phoneTime.Draw(t, "startedAt")
 

@@ -8,6 +8,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
 
+	"truebite.app/server/test/propertytest"
+
 	"truebite.app/server/internal/model"
 )
 
@@ -46,7 +48,7 @@ func TestReplayAnswers(t *testing.T) {
 }
 
 func TestStreakIsTheNumberOfTrailingCorrectAnswers(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		prefix := rapid.SliceOf(rapid.Bool()).Draw(t, "prefix")
 		expectedStreak := rapid.IntRange(0, 10).Draw(t, "expectedStreak")
 		verdicts := slices.Concat(prefix, []bool{false}, slices.Repeat([]bool{true}, expectedStreak))
@@ -56,7 +58,7 @@ func TestStreakIsTheNumberOfTrailingCorrectAnswers(t *testing.T) {
 }
 
 func TestReplayIgnoresArrivalOrder(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		history := buildHistory(rapid.SliceOf(rapid.Bool()).Draw(t, "verdicts")...)
 		arrivalOrder := rapid.Permutation(history).Draw(t, "arrivalOrder")
 
@@ -65,7 +67,7 @@ func TestReplayIgnoresArrivalOrder(t *testing.T) {
 }
 
 func TestAnswersBeforeTheRelearnRevisionBuildNoStreak(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		history := buildHistory(rapid.SliceOf(rapid.Bool()).Draw(t, "verdicts")...)
 
 		state := replayAnswers(history, 2)

@@ -8,6 +8,8 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"truebite.app/server/test/propertytest"
+
 	"truebite.app/server/internal/model"
 )
 
@@ -110,7 +112,7 @@ func drawInstant(t *rapid.T) time.Time {
 }
 
 func TestFirstCycleLastsAtLeastHalfItsLength(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		drawn, startsAt := drawCalendar(t), drawInstant(t)
 		nominalDuration := time.Duration(dayCountByLength[drawn.length]) * dayDuration
 
@@ -119,7 +121,7 @@ func TestFirstCycleLastsAtLeastHalfItsLength(t *testing.T) {
 }
 
 func TestConsecutiveCyclesSpanWholeCalendarDays(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		drawn := drawCalendar(t)
 		start := drawn.computeEnd(drawInstant(t))
 		for range 60 {
@@ -133,7 +135,7 @@ func TestConsecutiveCyclesSpanWholeCalendarDays(t *testing.T) {
 }
 
 func TestPeriodFoundAfterDowntimeContainsNow(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		drawn, startsAt := drawCalendar(t), drawInstant(t)
 		now := startsAt.Add(time.Duration(rapid.IntRange(0, 90*24).Draw(t, "downtimeHours")) * time.Hour)
 

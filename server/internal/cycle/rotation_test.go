@@ -6,6 +6,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
+
+	"truebite.app/server/test/propertytest"
 )
 
 func TestSelectCandidatesPreference(t *testing.T) {
@@ -28,7 +30,7 @@ func TestSelectCandidatesPreference(t *testing.T) {
 }
 
 func TestSelectCandidatesRepeatsOnlyToFillTheCount(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		const cycleIndex = 4
 		candidates := rapid.SliceOfN(rapid.Custom(func(t *rapid.T) candidate {
 			return candidate{

@@ -10,6 +10,8 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"truebite.app/server/test/propertytest"
+
 	"truebite.app/server/internal/model"
 )
 
@@ -109,7 +111,7 @@ func mapRanks(entries []Entry) map[uuid.UUID]int {
 }
 
 func TestRanksDoNotDependOnInputOrder(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		entries := entriesGenerator.Draw(t, "entries")
 		shuffled := rapid.Permutation(entries).Draw(t, "shuffled")
 
@@ -118,7 +120,7 @@ func TestRanksDoNotDependOnInputOrder(t *testing.T) {
 }
 
 func TestOnlyCompleteCurrentMembersGetConsecutiveRanks(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		for index, entry := range rankEntries(buildCycle(2, 3), entriesGenerator.Draw(t, "entries")) {
 			if entry.QuizCount >= 2 && !entry.IsFormer {
 				require.Equal(t, new(index+1), entry.Rank)
@@ -130,7 +132,7 @@ func TestOnlyCompleteCurrentMembersGetConsecutiveRanks(t *testing.T) {
 }
 
 func TestNobodyRanksBelowAWorseResult(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		entries := rankEntries(buildCycle(1, 1), entriesGenerator.Draw(t, "entries"))
 		for index := 1; index < len(entries) && entries[index].Rank != nil; index++ {
 			above, below := entries[index-1], entries[index]

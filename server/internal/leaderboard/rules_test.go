@@ -6,6 +6,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
 
+	"truebite.app/server/test/propertytest"
+
 	"truebite.app/server/internal/model"
 )
 
@@ -42,7 +44,7 @@ func TestComputeStatus(t *testing.T) {
 }
 
 func TestMemberRestsOncePerInterval(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, func(t *rapid.T) {
 		interval := rapid.IntRange(2, 12).Draw(t, "interval")
 		firstIndex, joinOrder := rapid.IntRange(1, 500).Draw(t, "firstIndex"), rapid.IntRange(0, 500).Draw(t, "joinOrder")
 		restCount := 0

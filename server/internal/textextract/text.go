@@ -1,16 +1,14 @@
 package textextract
 
 import (
-	"bytes"
-	"io"
 	"regexp"
-	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
 
-	"github.com/gabriel-vasile/mimetype"
-	"golang.org/x/net/html/charset"
+	"golang.org/x/text/encoding/charmap"
+	unicodeencoding "golang.org/x/text/encoding/unicode"
+	"golang.org/x/text/transform"
 )
 
 const maxHeadingWords = 14
@@ -50,16 +48,12 @@ func readText(content []byte) ([]Block, error) {
 
 // DecodeText converts a text file to UTF-8 with LF line breaks and no byte order mark.
 func DecodeText(content []byte) (string, error) {
-	if len(content) == 0 {
-		return "", nil
+	// The charset and mimetype packages judge by the first 1,024 bytes only, which corrupts later accents.
+	encodingWithoutMark := unicodeencoding.UTF8
+	if !utf8.Valid(content) {
+		encodingWithoutMark = charmap.Windows1252
 	}
-	// mimetype reports a character set for text/plain but not for CSV; a first line without cells rules CSV out.
-	mediaType := mimetype.Detect(slices.Concat([]byte(".\n"), content)).String()
-	reader, err := charset.NewReader(bytes.NewReader(content), mediaType)
-	if err != nil {
-		return "", err
-	}
-	text, err := io.ReadAll(reader)
+	text, _, err := transform.Bytes(unicodeencoding.BOMOverride(encodingWithoutMark.NewDecoder()), content)
 	return lineBreakReplacer.Replace(string(text)), err
 }
 

@@ -11,14 +11,15 @@ import (
 
 func TestTextIsDecoded(t *testing.T) {
 	tests := map[string]string{
-		"UTF-8":                       "Café",
-		"UTF-8 with a BOM":            "\xef\xbb\xbfCafé",
-		"UTF-8 after a long ASCII":    strings.Repeat("Wash hands.\n", 1000) + "Café",
-		"UTF-8 rows after long ASCII": strings.Repeat("Wash,rinse\n", 1000) + "Dry,Café",
-		"decomposed UTF-8":            "Cafe\u0301",
-		"UTF-16LE":                    "\xff\xfeC\x00a\x00f\x00\xe9\x00",
-		"UTF-16BE":                    "\xfe\xff\x00C\x00a\x00f\x00\xe9",
-		"Windows-1252":                "Caf\xe9\r\n",
+		"UTF-8":                           "Café",
+		"UTF-8 with a BOM":                "\xef\xbb\xbfCafé",
+		"UTF-8 after a long ASCII":        strings.Repeat("Wash hands.\n", 1000) + "Café",
+		"Windows-1252 after a long ASCII": strings.Repeat("Wash hands.\n", 1000) + "Caf\xe9",
+		"UTF-8 rows after long ASCII":     strings.Repeat("Wash,rinse\n", 1000) + "Dry,Café",
+		"decomposed UTF-8":                "Cafe\u0301",
+		"UTF-16LE":                        "\xff\xfeC\x00a\x00f\x00\xe9\x00",
+		"UTF-16BE":                        "\xfe\xff\x00C\x00a\x00f\x00\xe9",
+		"Windows-1252":                    "Caf\xe9\r\n",
 	}
 	for name, content := range tests {
 		t.Run(name, func(t *testing.T) {
