@@ -80,7 +80,11 @@ func (s *Service) PreviewAutoPilot(ctx context.Context, teamID uuid.UUID, active
 	}
 	preview.Cycle.RestInterval = restInterval
 
-	candidates, err := loadCandidates(db, teamID, preview.Cycle.Index)
+	var candidates []candidate
+	err = database.RunWithLinearPlans(db, func(tx *gorm.DB) (err error) {
+		candidates, err = loadCandidates(tx, teamID, preview.Cycle.Index)
+		return err
+	})
 	if err != nil {
 		return Preview{}, err
 	}

@@ -11,12 +11,14 @@ import (
 	"truebite.app/server/internal/realtime"
 )
 
+// ANY(ARRAY(...)) reads each page of question_states once, where a join reads it once per member.
 const candidatesQuery = `
 WITH mistakes AS (
-    SELECT s.question_id, sum(s.wrong_count) AS wrong_count
-    FROM memberships m JOIN question_states s ON s.membership_id = m.id
-    WHERE m.team_id = @team AND m.role = 'staff' AND m.status = 'active' AND s.wrong_count > 0
-    GROUP BY s.question_id
+    SELECT question_id, sum(wrong_count) AS wrong_count
+    FROM question_states
+    WHERE wrong_count > 0
+      AND membership_id = ANY(ARRAY(SELECT id FROM memberships WHERE team_id = @team AND role = 'staff' AND status = 'active'))
+    GROUP BY question_id
 ), history AS (
     SELECT quiz_id, max(index) AS last_due_index
     FROM cycles, unnest(due_quiz_ids) AS quiz_id
