@@ -13,7 +13,7 @@ export const billing: typeof english = {
       subtitle: 'Respuestas que citan su fuente',
     },
     autoPilot: {
-      title: 'Piloto automático',
+      title: 'Auto-Pilot',
       subtitle: 'Quizzes nuevos y descansos',
     },
   },
@@ -39,7 +39,7 @@ export const billing: typeof english = {
       message: 'Mira qué pregunta tu personal que no está en tus documentos.',
     },
     autoPilot: {
-      title: 'El piloto automático viene con Pro',
+      title: 'Auto-Pilot viene con Pro',
       message: 'Elige quizzes nuevos en cada ciclo y programa los descansos.',
     },
   },
@@ -63,7 +63,7 @@ export const billing: typeof english = {
     activeUntil: 'Activo hasta el {{date}}',
     active: 'Activo',
     lapsed:
-      'Pro terminó el {{date}}. Conservas tus preguntas y documentos, y el piloto automático está apagado.',
+      'Pro terminó el {{date}}. Conservas tus preguntas y documentos, y Auto-Pilot está apagado.',
     included: 'Incluido en tu plan',
     offered: 'Pro agrega',
   },
