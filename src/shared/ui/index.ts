@@ -31,7 +31,7 @@ export {FormTextField} from './form/FormTextField';
 export {SearchField} from './form/SearchField';
 export {SelectField} from './form/SelectField';
 export {SubmitButton} from './form/SubmitButton';
-export {useDiscardGuard} from './form/useDiscardGuard';
+export {useDiscardGuard, useDismissGuard} from './form/useDiscardGuard';
 export {List} from './layout/List';
 export {Screen} from './layout/Screen';
 export {ScrollBody} from './layout/ScrollBody';

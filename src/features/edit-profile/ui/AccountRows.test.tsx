@@ -69,3 +69,28 @@ test('a wrong current password is reported beside its field', async () => {
     await screen.findByText("That isn't your current password."),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  ['Change name', 'Your name'],
+  ['Change password', 'New password'],
+])('dismissing "%s" can keep the typed text', async (row, label) => {
+  await renderProfile();
+  await pressButton(row);
+  await fillField(label, 'unsaved text');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('unsaved text');
+});
+
+test('discarding a typed name closes the sheet', async () => {
+  await renderProfile();
+  await pressButton('Change name');
+  await fillField('Your name', 'Ana Soto');
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(screen.queryByLabelText('Your name')).toBeNull();
+});

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useCurrentUser} from '../../../entities/session';
 import {Avatar, ListGroup, ListRow, Sheet} from '../../../shared/ui';
 import {ConfirmEmailForm} from './ConfirmEmailForm';
-import {NameForm} from './NameForm';
-import {PasswordForm} from './PasswordForm';
+import {NameSheet} from './NameSheet';
+import {PasswordSheet} from './PasswordSheet';
 
 type SheetName = 'name' | 'email' | 'password';
 
@@ -45,24 +45,16 @@ export function AccountRows() {
           onPress={() => setOpenSheet('password')}
         />
       </ListGroup>
-      <Sheet
-        visible={openSheet === 'name'}
-        title={t('name.change')}
-        onDismiss={closeSheet}>
-        <NameForm onDone={closeSheet} />
-      </Sheet>
+      {openSheet === 'name' && <NameSheet onClose={closeSheet} />}
       <Sheet
         visible={openSheet === 'email'}
         title={t('email.confirm')}
         onDismiss={closeSheet}>
         <ConfirmEmailForm onDone={closeSheet} />
       </Sheet>
-      <Sheet
-        visible={openSheet === 'password'}
-        title={passwordTitle}
-        onDismiss={closeSheet}>
-        <PasswordForm onDone={closeSheet} />
-      </Sheet>
+      {openSheet === 'password' && (
+        <PasswordSheet title={passwordTitle} onClose={closeSheet} />
+      )}
     </>
   );
 }

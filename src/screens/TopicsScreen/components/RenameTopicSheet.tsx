@@ -8,6 +8,7 @@ import {
   FormError,
   FormTextField,
   Sheet,
+  useDismissGuard,
   useSnackbar,
 } from '../../../shared/ui';
 
@@ -25,6 +26,7 @@ export function RenameTopicSheet({topic, onDismiss, onMerge}: Props) {
   const form = useForm({
     defaultValues: {name: topic.name, translatedName: topic.translatedName},
   });
+  const requestDismiss = useDismissGuard(form.formState.isDirty, onDismiss);
 
   const submitForm = createSubmitHandler(form, async body => {
     await renameTopic.mutateAsync({topicId: topic.id, body});
@@ -33,7 +35,7 @@ export function RenameTopicSheet({topic, onDismiss, onMerge}: Props) {
   });
 
   return (
-    <Sheet visible onDismiss={onDismiss} title={t('topics.editTitle')}>
+    <Sheet visible onDismiss={requestDismiss} title={t('topics.editTitle')}>
       <FormTextField
         control={form.control}
         name="name"

@@ -2,22 +2,29 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useCurrentUser, useUpdateProfile} from '../../../entities/session';
 import {createSubmitHandler, limits} from '../../../shared/api';
-import {FormTextField, SubmitButton, useSnackbar} from '../../../shared/ui';
+import {
+  FormTextField,
+  Sheet,
+  SubmitButton,
+  useDismissGuard,
+  useSnackbar,
+} from '../../../shared/ui';
 
-export function NameForm({onDone}: {onDone(): void}) {
+export function NameSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation(['profile', 'auth', 'common']);
   const {displayName} = useCurrentUser();
   const {mutateAsync: updateProfile} = useUpdateProfile();
   const {showMessage} = useSnackbar();
   const form = useForm({defaultValues: {displayName}});
+  const requestDismiss = useDismissGuard(form.formState.isDirty, onClose);
   const submit = createSubmitHandler(form, async values => {
     await updateProfile(values);
-    onDone();
+    onClose();
     showMessage(t('name.saved'));
   });
 
   return (
-    <>
+    <Sheet visible title={t('name.change')} onDismiss={requestDismiss}>
       <FormTextField
         required
         control={form.control}
@@ -36,6 +43,6 @@ export function NameForm({onDone}: {onDone(): void}) {
         label={t('common:actions.save')}
         onPress={submit}
       />
-    </>
+    </Sheet>
   );
 }

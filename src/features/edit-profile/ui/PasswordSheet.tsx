@@ -4,27 +4,35 @@ import {useCurrentUser, useSetPassword} from '../../../entities/session';
 import {createSubmitHandler} from '../../../shared/api';
 import {
   FormTextField,
+  Sheet,
   SubmitButton,
   Text,
+  useDismissGuard,
   useSnackbar,
 } from '../../../shared/ui';
 import {NewPasswordField} from '../../authenticate';
 
-export function PasswordForm({onDone}: {onDone(): void}) {
+interface Props {
+  title: string;
+  onClose(): void;
+}
+
+export function PasswordSheet({title, onClose}: Props) {
   const {t} = useTranslation(['profile', 'auth']);
   const user = useCurrentUser();
   const setPassword = useSetPassword();
   const {showMessage} = useSnackbar();
   const form = useForm({defaultValues: {currentPassword: '', password: ''}});
   const {control} = form;
+  const requestDismiss = useDismissGuard(form.formState.isDirty, onClose);
   const submit = createSubmitHandler(form, async body => {
     await setPassword(body);
-    onDone();
+    onClose();
     showMessage(t('auth:password.saved'));
   });
 
   return (
-    <>
+    <Sheet visible title={title} onDismiss={requestDismiss}>
       <Text color="textSecondary">{t('password.message')}</Text>
       {user.hasPassword && (
         <FormTextField
@@ -52,6 +60,6 @@ export function PasswordForm({onDone}: {onDone(): void}) {
         label={t('auth:password.save')}
         onPress={submit}
       />
-    </>
+    </Sheet>
   );
 }
