@@ -1,2 +1,2 @@
-export {useMembers} from './hooks/useMembers';
+export {buildMembersQuery, useMembers} from './hooks/useMembers';
 export {MemberList} from './ui/MemberList';

@@ -61,13 +61,13 @@ test('deleting the account erases its storage entries', async () => {
   expect(keys.filter(key => key.includes(user.id))).toEqual([]);
 });
 
-test('the last admin is told what blocks the deletion', async () => {
+test('the last admin is told which team blocks the deletion', async () => {
   const {server} = await renderApp({route: {name: 'Profile'}});
   server.fail('DELETE /me', new HttpError(409, 'last_admin'));
 
   await deleteAccount();
 
   expect(
-    await screen.findByText("You're a team's only admin"),
+    await screen.findByText("You're the only admin of Harbor Grill"),
   ).toBeOnTheScreen();
 });

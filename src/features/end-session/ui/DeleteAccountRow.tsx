@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSession} from '../../../entities/session';
 import {ApiError} from '../../../shared/api';
 import {translateError} from '../../../shared/i18n';
+import {formatList} from '../../../shared/lib';
 import {
   Banner,
   Button,
@@ -12,15 +13,27 @@ import {
   Text,
   useSnackbar,
 } from '../../../shared/ui';
+import {useSoleAdminTeams} from '../hooks/useSoleAdminTeams';
 
-function DeletionError({error}: {error: Error}) {
+function LastAdminBanner() {
   const {t} = useTranslation('profile');
-  return error instanceof ApiError && error.code === 'last_admin' ? (
+  const teamNames = useSoleAdminTeams().map(({name}) => name);
+  const count = teamNames.length;
+  return (
     <Banner
       tone="error"
-      title={t('deleteAccount.lastAdminTitle')}
-      message={t('deleteAccount.lastAdminMessage')}
+      title={t('deleteAccount.lastAdminTitle', {
+        count,
+        teamNames: formatList(teamNames),
+      })}
+      message={t('deleteAccount.lastAdminMessage', {count})}
     />
+  );
+}
+
+function DeletionError({error}: {error: Error}) {
+  return error instanceof ApiError && error.code === 'last_admin' ? (
+    <LastAdminBanner />
   ) : (
     <Banner tone="error" message={translateError(error)} />
   );

@@ -1,23 +1,31 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {useActiveTeam} from '../../../entities/team';
 import {
   buildTeamKey,
   invalidateTeamResources,
   useApi,
+  type ApiClient,
   type Schemas,
 } from '../../../shared/api';
 
 export type Member = Schemas['Member'];
 
-export function useMembers() {
-  const api = useApi();
-  const teamId = useActiveTeam().id;
-  return useQuery({
+export function buildMembersQuery(api: ApiClient, teamId: string) {
+  return queryOptions({
     queryKey: buildTeamKey(teamId, 'team', 'members'),
     queryFn: async ({signal}) =>
       (await api.get('/teams/{teamId}/members', {path: {teamId}, signal}))
         .items,
   });
+}
+
+export function useMembers() {
+  return useQuery(buildMembersQuery(useApi(), useActiveTeam().id));
 }
 
 function useMemberMutation<Change>(

@@ -57,9 +57,13 @@ export const profile = {
       "This erases your account, answers and messages from every team and from this phone. Past leaderboards keep a row without your name. It can't be undone.",
     confirm: 'Delete my account',
     done: 'Your account was deleted.',
-    lastAdminTitle: "You're a team's only admin",
-    lastAdminMessage:
+    lastAdminTitle_zero: "You're a team's only admin",
+    lastAdminTitle_one: "You're the only admin of {{teamNames}}",
+    lastAdminTitle_other: "You're the only admin of {{teamNames}}",
+    lastAdminMessage_one:
       'Open Settings in that team, and make someone else an admin or delete the team. Then come back here.',
+    lastAdminMessage_other:
+      'Open Settings in each team, and make someone else an admin or delete the team. Then come back here.',
   },
   errors: {},
 };

@@ -59,9 +59,13 @@ export const profile: typeof english = {
       'Se borran tu cuenta, tus respuestas y tus mensajes de todos los equipos y de este teléfono. Los rankings pasados conservan una fila sin tu nombre. No se puede deshacer.',
     confirm: 'Eliminar mi cuenta',
     done: 'Tu cuenta se eliminó.',
-    lastAdminTitle: 'Uno de tus equipos no tiene otro admin',
-    lastAdminMessage:
+    lastAdminTitle_zero: 'Uno de tus equipos no tiene otro admin',
+    lastAdminTitle_one: '{{teamNames}} no tiene otro admin',
+    lastAdminTitle_other: '{{teamNames}} no tienen otro admin',
+    lastAdminMessage_one:
       'Abre Ajustes en ese equipo y nombra admin a alguien más o elimina el equipo. Luego vuelve aquí.',
+    lastAdminMessage_other:
+      'Abre Ajustes en cada equipo y nombra admin a alguien más o elimina el equipo. Luego vuelve aquí.',
   },
   errors: {},
 };
