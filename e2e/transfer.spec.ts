@@ -130,7 +130,6 @@ test('manager: copies a quiz to another team, where it is a draft', async ({
   await page.getByRole('checkbox', {name: /Wine list/}).click();
   await pressButton(page, 'Copy 1 quiz');
   await pressButton(page, 'Open Dockside Bar');
-  await page.getByRole('tab', {name: 'Content'}).click();
 
   await expect(page.getByRole('heading', {name: 'Drafts'})).toBeVisible();
   await expect(

@@ -40,6 +40,19 @@ test('copies the selected quiz to the only other team', async () => {
   });
 });
 
+test('opens the target team on Content', async () => {
+  await renderCopy(dockside);
+  await pressButton('Select all');
+  await pressButton('Copy 2 quizzes');
+
+  await pressButton('Open Dockside Bar');
+
+  expect(await screen.findByRole('heading', {name: 'Content'})).toBeVisible();
+  expect(
+    screen.getByRole('button', {name: 'Dockside Bar, switch team'}),
+  ).toBeVisible();
+});
+
 test('waits for a choice among several teams', async () => {
   await renderCopy(dockside, buildTeam({name: 'Uptown Cafe'}));
   await pressButton('Select all');

@@ -1,6 +1,7 @@
 import {createContext} from 'react';
 import {useRequiredContext} from '../../../shared/lib';
 import type {Team} from '../model/types';
+import type {TabsRequest} from './useTabsRequest';
 
 interface TeamSelection {
   activeTeam: Team | null;
@@ -9,6 +10,7 @@ interface TeamSelection {
   /** True when the user is no longer a member of the selected team. */
   hasLostAccess: boolean;
   selectTeam(teamId: string | null): void;
+  requestTabs(request: TabsRequest): void;
 }
 
 export const TeamSelectionContext = createContext<TeamSelection | null>(null);

@@ -5,6 +5,7 @@ import {useStoredValue} from '../../../shared/lib';
 import {Screen, Skeleton} from '../../../shared/ui';
 import {useSession} from '../../session';
 import {TeamSelectionContext} from '../hooks/useActiveTeam';
+import {useTabsRequest} from '../hooks/useTabsRequest';
 import {useTeams} from '../hooks/useTeams';
 
 /** Remembers the selected team, which is active while the user is a member. */
@@ -19,9 +20,16 @@ export function TeamProvider({children}: {children: ReactNode}) {
     setLastActiveTeam(activeTeam);
   }
   const hasLostAccess = Boolean(teamId && teams && !activeTeam);
+  const requestTabs = useTabsRequest(activeTeam?.id);
   const selection = useMemo(
-    () => ({activeTeam, lastActiveTeam, hasLostAccess, selectTeam}),
-    [activeTeam, lastActiveTeam, hasLostAccess, selectTeam],
+    () => ({
+      activeTeam,
+      lastActiveTeam,
+      hasLostAccess,
+      selectTeam,
+      requestTabs,
+    }),
+    [activeTeam, lastActiveTeam, hasLostAccess, selectTeam, requestTabs],
   );
 
   useEffect(() => {

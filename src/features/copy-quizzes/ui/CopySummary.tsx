@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useTeamSelection, type Team} from '../../../entities/team';
+import {useOpenTeam, type Team} from '../../../entities/team';
 import {useAppNavigation} from '../../../shared/navigation';
 import {Button, Column, EmptyState} from '../../../shared/ui';
 
@@ -11,7 +11,7 @@ interface Props {
 export function CopySummary({team, quizCount}: Props) {
   const {t} = useTranslation(['transfer', 'common']);
   const navigation = useAppNavigation();
-  const {selectTeam} = useTeamSelection();
+  const openTeam = useOpenTeam();
   const teamName = team.name;
   return (
     <EmptyState
@@ -22,7 +22,7 @@ export function CopySummary({team, quizCount}: Props) {
       <Column gap="sm">
         <Button
           label={t('copy.openTeam', {teamName})}
-          onPress={() => selectTeam(team.id)}
+          onPress={() => openTeam(team, 'Content')}
         />
         <Button
           variant="secondary"
