@@ -1,19 +1,20 @@
-import {onlineManager, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import type {FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
-import {Column, EmptyState, Screen} from '../shared/ui';
+import {useApi} from '../shared/api';
+import {Button, Column, EmptyState, Screen} from '../shared/ui';
 
 export function CrashScreen({resetErrorBoundary}: FallbackProps) {
   const {t} = useTranslation('auth');
   const queryClient = useQueryClient();
-
-  function restart() {
-    // Cached data may have caused the crash, but offline it is all there is.
-    if (onlineManager.isOnline()) {
-      queryClient.removeQueries();
-    }
-    resetErrorBoundary();
-  }
+  const api = useApi();
+  // Cached data may have caused the crash, but it holds the downloaded quizzes.
+  // It is removed only after a response shows that it can be fetched again.
+  const {mutate: restart, isPending} = useMutation({
+    mutationFn: () => api.get('/teams'),
+    onSuccess: () => queryClient.removeQueries(),
+    onSettled: () => resetErrorBoundary(),
+  });
 
   return (
     <Screen>
@@ -22,9 +23,13 @@ export function CrashScreen({resetErrorBoundary}: FallbackProps) {
           icon="alert-circle-outline"
           tone="error"
           title={t('crash.title')}
-          message={t('crash.message')}
-          action={{label: t('crash.restart'), onPress: restart}}
-        />
+          message={t('crash.message')}>
+          <Button
+            label={t('crash.restart')}
+            busy={isPending}
+            onPress={restart}
+          />
+        </EmptyState>
       </Column>
     </Screen>
   );
