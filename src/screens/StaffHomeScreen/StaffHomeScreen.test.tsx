@@ -61,6 +61,7 @@ test('a resting member sees the rest banner and no count to go', async () => {
     await screen.findByText("You're resting this cycle"),
   ).toBeOnTheScreen();
   expect(screen.getByText('Nothing required')).toBeOnTheScreen();
+  expect(screen.getByText('Optional while you rest')).toBeOnTheScreen();
 });
 
 test('a win is celebrated until dismissed', async () => {

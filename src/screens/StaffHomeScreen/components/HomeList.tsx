@@ -30,7 +30,9 @@ export function HomeList({home, onRefresh}: Props) {
       {quizzes.length > 0 && (
         <>
           <ProgressCard cycle={cycle} progress={progress} />
-          <SectionTitle title={t(`due.${cycle.length}`)} />
+          <SectionTitle
+            title={t(`due.${progress.isResting ? 'resting' : cycle.length}`)}
+          />
         </>
       )}
     </>

@@ -20,6 +20,7 @@ export const home = {
     daily: 'Due today',
     weekly: 'Due this week',
     fortnightly: 'Due this cycle',
+    resting: 'Optional while you rest',
   },
   quiz: {
     size: '{{count}} cards · about 1 min',

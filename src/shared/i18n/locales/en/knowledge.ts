@@ -42,7 +42,8 @@ export const knowledge = {
     belowGoal_other: '{{topics}} are below your {{goal}}% goal',
     topicBelowGoal: '{{topic}}, below goal',
     cell: '{{name}}, {{topic}}: {{percent}} known',
-    caption: 'Percent known. Tap a cell to see its questions.',
+    caption:
+      'Percent known: right twice in a row. Tap a cell to see its questions.',
     noStaffTitle: 'No staff yet',
     noStaffMessage: 'Invite your team to see who knows what, side by side.',
     invite: 'Invite staff',

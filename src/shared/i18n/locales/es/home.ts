@@ -22,6 +22,7 @@ export const home: typeof english = {
     daily: 'Para hoy',
     weekly: 'Para esta semana',
     fortnightly: 'Para esta quincena',
+    resting: 'Opcionales mientras descansas',
   },
   quiz: {
     size: '{{count}} tarjetas · 1 min',

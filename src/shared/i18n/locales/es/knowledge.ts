@@ -48,7 +48,7 @@ export const knowledge: typeof english = {
     belowGoal_other: '{{topics}} están bajo tu meta del {{goal}}%',
     topicBelowGoal: '{{topic}}, bajo la meta',
     cell: '{{name}}, {{topic}}: {{percent}} dominado',
-    caption: 'Porcentaje dominado. Toca una celda.',
+    caption: 'Porcentaje dominado: dos aciertos seguidos. Toca una celda.',
     noStaffTitle: 'Aún no hay personal',
     noStaffMessage: 'Invita a tu equipo para comparar qué sabe cada quien.',
     invite: 'Invitar al personal',
