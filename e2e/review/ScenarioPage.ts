@@ -27,16 +27,32 @@ export class ScenarioPage {
   }
 
   async signIn() {
-    await this.page.emulateMedia({reducedMotion: 'reduce'});
+    await this.page.emulateMedia({
+      reducedMotion: this.scenario.hasMotion ? 'no-preference' : 'reduce',
+    });
     if (this.scenario.account) {
       await storeSession(this.page, this.scenario.account);
     }
   }
 
-  async open() {
+  /** Opens the scenario, and its confirmation in `confirmLanguage`. */
+  async open(confirmLanguage = 'en') {
     this.pendingRequests.clear();
     await loadApp(this.page, this.scenario.route);
     await this.scenario.interact?.(this.page);
+    const trigger = await this.scenario
+      .getConfirmTrigger?.(this.page)
+      .elementHandle();
+    if (trigger) {
+      await this.changeLanguage(confirmLanguage);
+      await trigger.click();
+    }
+  }
+
+  changeLanguage(language: string) {
+    return this.page.evaluate(async value => {
+      await window.i18n.changeLanguage(value);
+    }, language);
   }
 
   /** Leaves reads unanswered, except the team list that opens a team's tabs. */

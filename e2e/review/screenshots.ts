@@ -1,7 +1,7 @@
 // Writes build/screenshots/<area>/<screen>.<state>.<variant>.png.
 // Filter screens with `-g area/screen`, and the rest with the comma-separated
 // STATES and VARIANTS environment variables.
-import {test, type Page} from '@playwright/test';
+import {test} from '@playwright/test';
 import {listScreens} from './listScreens';
 import {ScenarioPage} from './ScenarioPage';
 
@@ -21,21 +21,23 @@ function isSelected(filter: string | undefined, name: string) {
 const isStateSelected = (state: string) =>
   isSelected(process.env.STATES, state);
 
-async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]) {
-  await page.setViewportSize(variant.size);
-  await page.emulateMedia({colorScheme: variant.colorScheme});
-  await page.evaluate(async language => {
-    await window.i18n.changeLanguage(language);
-  }, variant.language);
-}
-
 for (const screen of listScreens()) {
   test(`${screen.id} ${screen.state}`, async ({page, context}) => {
     const scenario = await screen.createScenario();
     const scenarioPage = new ScenarioPage(page, scenario);
+    const isInteractive = scenario.interact ?? scenario.getConfirmTrigger;
     const loadsData =
       screen.state === 'filled' &&
-      (screen.loadsData ?? Boolean(scenario.account && !scenario.interact));
+      (screen.loadsData ?? Boolean(scenario.account && !isInteractive));
+
+    async function applyVariant(variant: (typeof VARIANTS)[number]) {
+      if (scenario.getConfirmTrigger && variant.language !== 'en') {
+        await scenarioPage.open(variant.language);
+      }
+      await page.setViewportSize(variant.size);
+      await page.emulateMedia({colorScheme: variant.colorScheme});
+      await scenarioPage.changeLanguage(variant.language);
+    }
 
     async function captureVariants(state: string) {
       for (const variant of VARIANTS) {
@@ -43,8 +45,14 @@ for (const screen of listScreens()) {
           isStateSelected(state) &&
           isSelected(process.env.VARIANTS, variant.name)
         ) {
-          await applyVariant(page, variant);
+          // Content is refetched in the variant's language before going offline.
+          await context.setOffline(false);
+          await applyVariant(variant);
           await scenarioPage.waitUntilIdle();
+          if (state === 'offline') {
+            await context.setOffline(true);
+            await scenarioPage.waitUntilIdle();
+          }
           await page.screenshot({
             path: `build/screenshots/${screen.id}.${state}.${variant.name}.png`,
           });
@@ -60,14 +68,13 @@ for (const screen of listScreens()) {
       await scenarioPage.failReads();
       await captureVariants('error');
       await scenarioPage.passReads();
-      await applyVariant(page, VARIANTS[0]);
+      await applyVariant(VARIANTS[0]);
     }
 
     await scenarioPage.open();
     await scenarioPage.waitUntilIdle();
     await captureVariants(screen.state);
     if (loadsData) {
-      await context.setOffline(true);
       await captureVariants('offline');
     }
   });

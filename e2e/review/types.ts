@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import type {Account, Member} from '../support/accounts';
 import type {AppRoute} from '../../test/appRoute';
 
@@ -9,6 +9,13 @@ export interface Scenario {
   route?: AppRoute;
   /** Runs in English after the route opens, for example to open a sheet. */
   interact?(page: Page): Promise<unknown>;
+  /**
+   * Locates, in English, the control that opens a confirmation. A confirmation
+   * keeps the text it opened with, so the control is clicked once per language.
+   */
+  getConfirmTrigger?(page: Page): Locator;
+  /** Turns reduced motion off, for a state that only exists with motion. */
+  hasMotion?: boolean;
 }
 
 export interface ScreenDefinition {
@@ -18,7 +25,7 @@ export interface ScreenDefinition {
   empty?(): Promise<Scenario>;
   /**
    * Whether to derive the loading, error and offline states. The default is
-   * true for a signed-in scenario without `interact`.
+   * true for a signed-in scenario without `interact` or `getConfirmTrigger`.
    */
   loadsData?: boolean;
 }

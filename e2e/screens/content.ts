@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 import type {AppRoute} from '../../test/appRoute';
 import type {Scenario, ScreenDefinition} from '../review/types';
-import {addStaff, createTeam, pressButton} from '../support';
+import {withConfirmation} from '../review/withConfirmation';
+import {addStaff, createTeam, fillField, pressButton} from '../support';
 import {answerCards} from '../support/attempts';
 import {createActiveQuiz, createQuestion, createQuiz} from '../support/content';
 
@@ -115,7 +116,16 @@ export const screens: ScreenDefinition[] = [
   },
   {
     name: 'retire-dialog',
-    filled: showFilled(getQuestionRoute, pressButtons('Retire question')),
+    filled: withConfirmation(showFilled(getQuestionRoute), 'Retire question'),
+  },
+  {
+    name: 'discard-dialog',
+    filled: withConfirmation(
+      showFilled(getQuestionRoute, page =>
+        fillField(page, 'Statement', 'The fries are gluten-free.'),
+      ),
+      'Back',
+    ),
   },
   {
     name: 'quiz-editor',
@@ -128,7 +138,7 @@ export const screens: ScreenDefinition[] = [
   },
   {
     name: 'archive-dialog',
-    filled: showFilled(getQuizRoute, pressButtons('Archive quiz')),
+    filled: withConfirmation(showFilled(getQuizRoute), 'Archive quiz'),
   },
   {
     name: 'rename-topic-sheet',
@@ -137,6 +147,13 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'merge-topic-sheet',
     filled: showFilled(getTopicsRoute, pressButtons(/Allergens/, /Merge into/)),
+  },
+  {
+    name: 'merge-topic-dialog',
+    filled: withConfirmation(
+      showFilled(getTopicsRoute, pressButtons(/Allergens/, /Merge into/)),
+      /^Closing/,
+    ),
   },
   {
     name: 'report-sheet',

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {Scenario, ScreenDefinition} from '../review/types';
+import {withConfirmation} from '../review/withConfirmation';
 import {createTeam, pressButton} from '../support';
 import {grantPro} from '../support/billing';
 import {
@@ -84,17 +85,17 @@ export const screens: ScreenDefinition[] = [
   {name: 'document-failed', loadsData: false, filled: () => openDocument('\n')},
   {
     name: 'replace-dialog',
-    filled: async () => ({
-      ...(await openDocument(CLOSING_CHECKLIST)),
-      interact: page => pressButton(page, 'Replace file'),
-    }),
+    filled: withConfirmation(
+      () => openDocument(CLOSING_CHECKLIST),
+      'Replace file',
+    ),
   },
   {
     name: 'delete-dialog',
-    filled: async () => ({
-      ...(await openDocument(CLOSING_CHECKLIST)),
-      interact: page => pressButton(page, 'Delete document'),
-    }),
+    filled: withConfirmation(
+      () => openDocument(CLOSING_CHECKLIST),
+      'Delete document',
+    ),
   },
   {
     name: 'draft-review',

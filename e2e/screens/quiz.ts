@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
+import type {Schemas} from '../../src/shared/api';
 import type {Scenario, ScreenDefinition} from '../review/types';
-import {addStaff, createTeam, pressButton} from '../support';
+import {addStaff, createTeam, getSampleMember, pressButton} from '../support';
 import {answerCards, dragCard, submitAttempt} from '../support/attempts';
 import {createActiveQuiz, createQuestion, createQuiz} from '../support/content';
 
@@ -53,6 +54,22 @@ function holdFeedback(label: string) {
   };
 }
 
+/** Edits the Home response, for a state that would need the shared clock to move. */
+function showEditedHome(editHome: (home: Schemas['StaffHome']) => void) {
+  return async (): Promise<Scenario> => ({
+    account: await getSampleMember('staff'),
+    async interact(page) {
+      await page.route('**/teams/*/home', async route => {
+        const response = await route.fetch();
+        const home = await response.json();
+        editHome(home);
+        await route.fulfill({response, json: home});
+      });
+      await page.reload();
+    },
+  });
+}
+
 export const screens: ScreenDefinition[] = [
   {
     name: 'staff-home',
@@ -66,13 +83,31 @@ export const screens: ScreenDefinition[] = [
       return {account: staff};
     },
   },
+  {
+    name: 'staff-home-win',
+    filled: showEditedHome(home => {
+      home.wonCycleId = home.cycle.id;
+    }),
+  },
+  {
+    name: 'staff-home-resting',
+    filled: showEditedHome(home => {
+      home.progress.isResting = true;
+    }),
+  },
   {name: 'card', filled: playQuiz()},
   {
     name: 'card-longest',
     loadsData: false,
     filled: playQuiz(undefined, LONGEST_TEXT),
   },
-  {name: 'card-dragged', filled: playQuiz(page => dragCard(page, 100))},
+  {
+    name: 'card-dragged',
+    filled: async () => ({
+      ...(await playQuiz(page => dragCard(page, 100))()),
+      hasMotion: true,
+    }),
+  },
   {name: 'feedback-correct', filled: playQuiz(holdFeedback('False'))},
   {name: 'feedback-wrong', filled: playQuiz(holdFeedback('True'))},
   {

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {AppRoute} from '../../test/appRoute';
 import type {ScreenDefinition} from '../review/types';
+import {withConfirmation} from '../review/withConfirmation';
 import {
   createAccount,
   createTeam,
@@ -35,7 +36,10 @@ export const screens: ScreenDefinition[] = [
     filled: showAsAdmin(settings),
     empty: async () => ({account: await createTeam(), route: settings}),
   },
-  {name: 'leave-team', filled: showAsAdmin(settings, /^Leave team/)},
+  {
+    name: 'leave-team',
+    filled: withConfirmation(showAsAdmin(settings), /^Leave team/),
+  },
   {name: 'delete-team', filled: showAsAdmin(settings, 'Delete team')},
   {
     name: 'team-details',
@@ -43,7 +47,10 @@ export const screens: ScreenDefinition[] = [
     filled: showAsAdmin({name: 'TeamDetails'}),
   },
   {name: 'invite', loadsData: false, filled: showAsAdmin(invite)},
-  {name: 'regenerate-code', filled: showAsAdmin(invite, 'Get a new code')},
+  {
+    name: 'regenerate-code',
+    filled: withConfirmation(showAsAdmin(invite), 'Get a new code'),
+  },
   {
     name: 'members',
     filled: showAsAdmin(members),
@@ -53,6 +60,10 @@ export const screens: ScreenDefinition[] = [
   {
     name: 'remove-member',
     filled: showAsAdmin(members, staffMenu, 'Remove from team'),
+  },
+  {
+    name: 'make-admin',
+    filled: withConfirmation(showAsAdmin(members, staffMenu), /^Make admin/),
   },
   {
     name: 'profile',
