@@ -38,6 +38,7 @@ export function Chat() {
               messages={messages}
               pendingQuestion={composer.pendingQuestion}
               onOldestReached={() => loadNextPage(messagesQuery)}
+              onRefresh={refetchChat}
             />
           )}
           <Composer state={composer} status={status} />

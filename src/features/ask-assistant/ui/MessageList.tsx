@@ -9,6 +9,8 @@ interface Props {
   messages: Message[];
   pendingQuestion?: string;
   onOldestReached: () => void;
+  /** The list is inverted, so the pull starts below the newest message. */
+  onRefresh: () => Promise<unknown>;
 }
 
 /** The list is inverted, so the newest message stays in view when the keyboard opens. */
@@ -16,6 +18,7 @@ export function MessageList({
   messages,
   pendingQuestion,
   onOldestReached,
+  onRefresh,
 }: Props) {
   const styles = useStyles();
   const listRef = useRef<FlatList<Message>>(null);
@@ -35,6 +38,7 @@ export function MessageList({
       renderItem={({item}) => <Exchange message={item} />}
       keyboardDismissMode="interactive"
       onEndReached={onOldestReached}
+      onRefresh={onRefresh}
       ListHeaderComponent={
         pendingQuestion ? (
           <PendingExchange question={pendingQuestion} />
