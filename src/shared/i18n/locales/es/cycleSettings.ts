@@ -30,19 +30,21 @@ export const cycleSettings: typeof english = {
       'Tu equipo ya empezó este ciclo, así que los cambios se aplican desde el próximo.',
   },
   autoPilot: {
-    title: 'Auto-Pilot',
-    saved: 'Auto-Pilot guardado',
+    title: 'Piloto automático',
+    saved: 'Piloto automático guardado',
     enable: 'Rotar los quizzes por mí',
     enableHint:
       'Cada ciclo trae quizzes distintos, empezando por los que más falla tu equipo.',
-    offHint: 'Con Auto-Pilot apagado, se asignan todos los quizzes activos.',
+    offHint:
+      'Con el piloto automático apagado, se asignan todos los quizzes activos.',
     activePerCycle: 'Quizzes por ciclo',
     activePerCycleHint: 'Como mínimo, lo que exiges: {{count}}',
     rests: 'Dar descansos',
     restsHint: 'Se turnan para saltarse un ciclo.',
     restInterval: 'Intervalo de descanso',
     restIntervalHint: 'Una vez cada {{count}} ciclos',
-    startsNow: 'No hay nada asignado, así que Auto-Pilot empieza de inmediato.',
+    startsNow:
+      'No hay nada asignado, así que el piloto automático empieza de inmediato.',
     startsNextCycle: 'Los cambios se aplican desde el próximo ciclo.',
     stopsNow: 'Al guardar, se asignan de inmediato todos los quizzes activos.',
   },
@@ -57,7 +59,7 @@ export const cycleSettings: typeof english = {
     resting_one: 'Descansa 1 persona',
     resting_other: 'Descansan {{count}} personas',
     noQuizzes:
-      'Auto-Pilot elige entre tus quizzes activos y aún no hay ninguno.',
+      'El piloto automático elige entre tus quizzes activos y aún no hay ninguno.',
     tooFewQuizzes:
       'Se eligen todos los quizzes activos. Activa más para que haya rotación.',
     openQuizzes: 'Ver quizzes',
@@ -66,8 +68,8 @@ export const cycleSettings: typeof english = {
     invalid_timezone:
       'Truebite no reconoce esta zona horaria. Elige una ciudad cercana.',
     required_exceeds_active:
-      'Auto-Pilot elige menos quizzes que esto. Primero sube sus quizzes por ciclo.',
+      'El piloto automático elige menos quizzes que esto. Primero sube sus quizzes por ciclo.',
     active_below_required:
-      'Auto-Pilot debe elegir al menos tantos quizzes como exiges.',
+      'El piloto automático debe elegir al menos tantos quizzes como exiges.',
   },
 };
