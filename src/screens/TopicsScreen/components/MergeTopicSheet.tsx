@@ -40,6 +40,7 @@ export function MergeTopicSheet({source, targets, onDismiss}: Props) {
       options={targets.map(topic => ({
         value: topic.id,
         label: topic.name,
+        icon: 'tag-outline',
         subtitle: t('questionCount', {count: topic.questionCount}),
       }))}
       onSelect={mergeInto}

@@ -1,4 +1,4 @@
-import {Switch} from 'react-native-paper';
+import {Switch} from 'react-native';
 import {ListRow, type ListRowProps} from '../display/ListRow';
 import {useTheme} from '../theme';
 
@@ -20,7 +20,8 @@ export function SwitchRow({value, onChange, disabled, ...rowProps}: Props) {
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-          color={colors.primary}
+          thumbColor={colors.onFill}
+          trackColor={{true: colors.primaryFill, false: colors.outline}}
           hitSlop={12}
         />
       }
