@@ -45,6 +45,6 @@ export function SaveButtons({status, pendingAction, onSubmit}: Props) {
 }
 
 const useStyles = makeStyles(() => ({
-  shortButton: {flexGrow: 1},
-  longButton: {flexGrow: 1, flexShrink: 1},
+  shortButton: {flexGrow: 1, flexShrink: 0},
+  longButton: {flexGrow: 1},
 }));

@@ -63,7 +63,7 @@ export function QuizForm(options: QuizFormOptions) {
       footer={
         <>
           <FormError control={form.control} />
-          <Row align="stretch">
+          <Row wrap align="stretch">
             <Button
               {...buildSaveProps(status)}
               variant={status === 'active' ? 'primary' : 'secondary'}
@@ -112,4 +112,4 @@ export function QuizForm(options: QuizFormOptions) {
   );
 }
 
-const useStyles = makeStyles(() => ({button: {flex: 1}}));
+const useStyles = makeStyles(() => ({button: {flexGrow: 1, minWidth: '45%'}}));

@@ -18,7 +18,7 @@ export function DecisionButtons({draft, review: {decide, isSaving}}: Props) {
     style: styles.button,
   });
   return (
-    <Row gap="md" align="stretch">
+    <Row wrap gap="md" align="stretch">
       <Button
         {...buildProps('discarded')}
         variant="dangerSecondary"
@@ -33,4 +33,4 @@ export function DecisionButtons({draft, review: {decide, isSaving}}: Props) {
   );
 }
 
-const useStyles = makeStyles(() => ({button: {flex: 1}}));
+const useStyles = makeStyles(() => ({button: {flexGrow: 1, minWidth: '45%'}}));

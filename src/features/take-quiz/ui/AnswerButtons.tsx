@@ -42,7 +42,11 @@ export function AnswerButtons({disabled, onAnswer}: Props) {
 }
 
 // At large text sizes a label shrinks to one line instead of breaking mid-word.
-const labelProps = {numberOfLines: 1, adjustsFontSizeToFit: true};
+const labelProps = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.3,
+};
 
 const useStyles = makeStyles(({colors, radii, spacing}) => ({
   button: {

@@ -1,8 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {useTitleColumnStyle} from '../layout/useTitleColumnStyle';
 import {Column, Row} from '../primitives/Box';
 import {Text} from '../primitives/Text';
 import {makeStyles} from '../theme';
 import {IconButton} from './IconButton';
+
+const MIN_TITLE_WIDTH = 140;
 
 interface Props {
   title: string;
@@ -28,9 +31,10 @@ export function Stepper({
 }: Props) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const titleColumn = useTitleColumnStyle(MIN_TITLE_WIDTH);
   return (
     <Row wrap justify="flex-end" style={styles.row}>
-      <Column gap="none" style={styles.titles}>
+      <Column gap="none" style={titleColumn}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
           <Text variant="small" color="textSecondary">
@@ -67,6 +71,5 @@ export function Stepper({
 
 const useStyles = makeStyles(({spacing}) => ({
   row: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
-  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
   value: {minWidth: 40},
 }));

@@ -1,11 +1,14 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
+import {useTitleColumnStyle} from '../layout/useTitleColumnStyle';
 import {Column, Row} from '../primitives/Box';
 import {Icon, type IconName} from '../primitives/Icon';
 import {Text} from '../primitives/Text';
 import {Touchable} from '../primitives/Touchable';
 import {makeStyles, type ColorName, type Tone} from '../theme';
 import {IconTile} from './IconTile';
+
+const MIN_TITLE_WIDTH = 80;
 
 export interface ListRowProps {
   title: string;
@@ -43,23 +46,26 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps) {
   const styles = useStyles();
+  const titleColumn = useTitleColumnStyle(MIN_TITLE_WIDTH);
   const isPressable = pressableProps.onPress !== undefined;
   const hasChevron = isPressable && trailing === undefined && !action;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <Column fill gap="none">
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="textSecondary">
-            {subtitle}
+      <Row fill wrap>
+        <Column gap="none" style={titleColumn}>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
           </Text>
-        ) : null}
-        {children}
-      </Column>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+          {subtitle ? (
+            <Text variant="small" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </Column>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </Row>
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -72,7 +78,7 @@ export function ListRow({
       ) : (
         <View style={styles.content}>{content}</View>
       )}
-      {action ? <View style={styles.trailing}>{action}</View> : null}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </Row>
   );
 }
@@ -87,5 +93,6 @@ const useStyles = makeStyles(({spacing}) => ({
     minHeight: 56,
     paddingVertical: spacing.md,
   },
-  trailing: {maxWidth: '50%'},
+  trailing: {maxWidth: '100%'},
+  action: {maxWidth: '50%'},
 }));

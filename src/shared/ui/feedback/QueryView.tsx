@@ -1,8 +1,10 @@
 import type {QueryObserverBaseResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
 import {translateError} from '../../i18n';
 import {useIsOnline} from '../../lib';
+import {makeStyles} from '../theme';
 import {Banner} from './Banner';
 import {EmptyState} from './EmptyState';
 import {ErrorState} from './ErrorState';
@@ -30,6 +32,7 @@ export function QueryView<Data>({
   showBanner = true,
   children,
 }: Props<Data>) {
+  const styles = useStyles();
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const hasFailed = query.isError && !query.isFetching;
@@ -50,18 +53,27 @@ export function QueryView<Data>({
       </>
     );
   }
+  // These states scroll themselves, because a screen built for a List does not.
   if (!isOnline) {
     return (
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="warning"
-        title={t('offline.title')}
-        message={t('offline.message')}
-      />
+      <ScrollView style={styles.state}>
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="warning"
+          title={t('offline.title')}
+          message={t('offline.message')}
+        />
+      </ScrollView>
     );
   }
   if (hasFailed) {
-    return <ErrorState error={query.error} onRetry={retry.onPress} />;
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.state}>
+        <ErrorState error={query.error} onRetry={retry.onPress} />
+      </ScrollView>
+    );
   }
   return skeleton;
 }
+
+const useStyles = makeStyles(() => ({state: {flexGrow: 0}}));

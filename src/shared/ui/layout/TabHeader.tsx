@@ -3,9 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Row} from '../primitives/Box';
 import {Icon} from '../primitives/Icon';
-import {Text} from '../primitives/Text';
+import {MAX_LARGE_FONT_SCALE, Text} from '../primitives/Text';
 import {Touchable} from '../primitives/Touchable';
 import {makeStyles} from '../theme';
+import {useTitleColumnStyle} from './useTitleColumnStyle';
+
+const MIN_TITLE_WIDTH = 156;
 
 interface Props {
   title: string;
@@ -17,9 +20,13 @@ interface Props {
 export function TabHeader({title, teamName, onTeamPress, actions}: Props) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const titleColumn = useTitleColumnStyle(
+    MIN_TITLE_WIDTH,
+    MAX_LARGE_FONT_SCALE,
+  );
   return (
-    <Row style={styles.header}>
-      <View style={styles.titles}>
+    <Row wrap style={styles.header}>
+      <View style={[titleColumn, styles.titles]}>
         <Touchable
           aria-label={t('switchTeam', {teamName})}
           onPress={() => onTeamPress()}
@@ -45,7 +52,7 @@ export function TabHeader({title, teamName, onTeamPress, actions}: Props) {
 const useStyles = makeStyles(({spacing}) => ({
   header: {paddingBottom: spacing.md},
   actions: {paddingTop: spacing.md},
-  titles: {flex: 1, alignItems: 'flex-start'},
+  titles: {alignItems: 'flex-start'},
   // The 44-point target overlaps the title, which keeps the two lines close.
   teamButton: {
     flexDirection: 'row',

@@ -8,6 +8,8 @@ interface Props extends TextProps {
 }
 
 const LARGE_FONT_SIZE = 28;
+export const MAX_LARGE_FONT_SCALE = 1.4;
+export const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',
@@ -21,7 +23,9 @@ export function Text({
   return (
     <NativeText
       // Large type scales less, so that a long word still fits on one line.
-      maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
+      maxFontSizeMultiplier={
+        font.fontSize >= LARGE_FONT_SIZE ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[font, {color: colors[color], textAlign: align}, style]}
       {...textProps}
     />
