@@ -131,3 +131,11 @@ describe('briefing', () => {
     );
   });
 });
+
+test('the summary says when every member is resting', async () => {
+  await renderOverview({
+    members: [buildOverviewMember({status: 'resting', isBehind: false})],
+  });
+
+  expect(await screen.findByText('Everyone is resting')).toBeOnTheScreen();
+});

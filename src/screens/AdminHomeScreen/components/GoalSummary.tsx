@@ -34,11 +34,20 @@ function describeAccuracy(
   return t(key, {accuracy, count: Math.abs(change)});
 }
 
+function getTitleKey({members, requiredCount}: Schemas['Overview']) {
+  if (requiredCount === 0) {
+    return 'nothingDue';
+  }
+  const isEveryoneResting =
+    members.length > 0 && members.every(({status}) => status === 'resting');
+  return isEveryoneResting ? 'allResting' : 'metGoal';
+}
+
 export function GoalSummary({overview}: {overview: Schemas['Overview']}) {
   const {t} = useTranslation('overview');
   const {formatEndsAt} = useCycleText();
   const {timezone} = useActiveTeam();
-  const {members, trend, endsAt, requiredCount} = overview;
+  const {members, trend, endsAt} = overview;
   const metGoalCount = members.filter(
     ({status}) => status === 'met_goal',
   ).length;
@@ -47,11 +56,7 @@ export function GoalSummary({overview}: {overview: Schemas['Overview']}) {
     <HeadlineCard
       count={metGoalCount}
       total={metGoalCount + behindCount}
-      title={
-        requiredCount === 0
-          ? t('summary.nothingDue')
-          : t('summary.metGoal', {count: metGoalCount})
-      }
+      title={t(`summary.${getTitleKey(overview)}`, {count: metGoalCount})}
       subtitle={describeAccuracy(trend, t)}
       deadline={formatEndsAt({endsAt, timezone})}
     />

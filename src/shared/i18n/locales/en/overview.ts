@@ -25,6 +25,7 @@ export const overview = {
     metGoal_one: '1 person has met the goal',
     metGoal_other: '{{count}} people have met the goal',
     nothingDue: 'No quizzes are due',
+    allResting: 'Everyone is resting',
     accuracy: 'Team accuracy {{accuracy}}',
     accuracyUp_one: 'Accuracy {{accuracy}}, up 1 point',
     accuracyUp_other: 'Accuracy {{accuracy}}, up {{count}} points',

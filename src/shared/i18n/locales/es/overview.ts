@@ -27,6 +27,7 @@ export const overview: typeof english = {
     metGoal_one: '1 persona cumplió la meta',
     metGoal_other: '{{count}} personas cumplieron la meta',
     nothingDue: 'No hay quizzes pendientes',
+    allResting: 'Todos descansan',
     accuracy: '{{accuracy}} de aciertos',
     accuracyUp_one: '{{accuracy}} de aciertos, 1 punto más',
     accuracyUp_other: '{{accuracy}} de aciertos, {{count}} puntos más',
