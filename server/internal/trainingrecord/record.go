@@ -136,11 +136,11 @@ func (e entry) format(language model.Language, location *time.Location) []string
 	return []string{
 		person, quiz, e.FinishedAt.In(location).Format("2006-01-02 15:04"),
 		strconv.Itoa(e.CorrectCount), strconv.Itoa(e.AnswerCount),
-		formatRounded(100*e.CorrectCount, e.AnswerCount), formatRounded(e.DurationMs, 1000),
+		formatPercent(e.CorrectCount, e.AnswerCount), strconv.Itoa(e.DurationMs / 1000),
 		text.kinds[e.Kind],
 	}
 }
 
-func formatRounded(dividend, divisor int) string {
-	return strconv.Itoa((dividend + divisor/2) / divisor)
+func formatPercent(count, total int) string {
+	return strconv.Itoa((100*count + total/2) / total)
 }

@@ -25,7 +25,7 @@ export function PersonScreen({navigation, route}: StackScreenProps<'Person'>) {
       scroll={false}
       header={
         <StackHeader
-          title={history?.displayName}
+          title={history?.displayName ?? t('person.title')}
           subtitle={
             history &&
             t('person.joined', {date: formatFullDate(history.joinedAt)})

@@ -24,7 +24,7 @@ export function TopicQuestionsScreen({
       scroll={false}
       header={
         <StackHeader
-          title={firstPage?.topic.name}
+          title={firstPage?.topic.name ?? t('topic.title')}
           subtitle={memberId && firstPage?.memberName}
         />
       }>

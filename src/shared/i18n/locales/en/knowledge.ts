@@ -23,6 +23,7 @@ export const knowledge = {
     emptyMessage: 'Topics appear here once the team has questions.',
   },
   topic: {
+    title: 'Topic',
     emptyTitle: 'No questions in this topic',
     emptyMessage: 'Approved questions will appear here.',
   },

@@ -76,6 +76,7 @@ export const overview = {
     progress_other: '{{count}} quizzes · {{accuracy}}',
   },
   person: {
+    title: 'Team member',
     segments: {history: 'History', map: 'Map', mistakes: 'Mistakes'},
     joined: 'Joined {{date}}',
     behind: 'Behind the goal',

@@ -29,6 +29,7 @@ export const knowledge: typeof english = {
     emptyMessage: 'Los temas aparecerán aquí cuando el equipo tenga preguntas.',
   },
   topic: {
+    title: 'Tema',
     emptyTitle: 'Este tema no tiene preguntas',
     emptyMessage: 'Las preguntas aprobadas aparecerán aquí.',
   },

@@ -78,6 +78,7 @@ export const overview: typeof english = {
     progress_other: '{{count}} quizzes · {{accuracy}}',
   },
   person: {
+    title: 'Miembro del equipo',
     segments: {history: 'Historial', map: 'Mapa', mistakes: 'Errores'},
     joined: 'Se unió el {{date}}',
     behind: 'Aún no cumple la meta',
